@@ -1,5 +1,5 @@
-const expo = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
 const globals = require('globals');
 
 const APP = ['index.tsx', '{app,components,constants,hooks}/**/*.{ts,tsx}'];
@@ -41,13 +41,13 @@ module.exports = defineConfig([
   globalIgnores(['dist', 'test-results', '**/.expo', '**/expo-env.d.ts']),
   expo,
   {
+    settings: { 'import/internal-regex': '^@/' },
     rules: {
       'import/no-restricted-paths': ['error', { zones }],
       'import/order': [
         'error',
         {
-          groups: ['builtin', 'external', 'internal', ['parent', 'sibling']],
-          pathGroups: [{ pattern: '@/**', group: 'internal' }],
+          groups: ['builtin', 'external', 'internal', 'parent', 'sibling'],
           'newlines-between': 'always',
           alphabetize: { order: 'asc' },
         },

@@ -77,23 +77,24 @@ export const WARNINGS = {
 export const SHARE_MESSAGES = {
   copied: 'Table copied',
   copyFailed: 'Could not copy the table. Try again.',
-  pictureOnly: 'Sharing the picture – table copied, ready to paste',
+  imageOnly: 'Sharing the picture – table copied, ready to paste',
   unavailable: 'Sharing not available – table copied',
 } as const;
 
-export const READ_FAULTS = {
+export const READ_ERROR_MESSAGES = {
   jobs: {
-    unread:
+    readFailed:
       'Could not read your saved jobs in full. They are left untouched: restart the app to try again. You can still calculate.',
-    newer:
+    newerVersion:
       'Your jobs were saved by a newer Mitreline. They are left untouched: update the app to open them. You can still calculate.',
-    damaged:
+    corrupt:
       'Some saved data was damaged and has been set aside. Every job that could be read is listed, and saving works as usual.',
   },
   settings: {
-    unread: 'Could not read your settings, so the defaults apply. Restart the app to try again.',
-    newer: 'Your settings were saved by a newer Mitreline, so the defaults apply.',
-    damaged: 'Your settings were damaged and have been reset.',
+    readFailed:
+      'Could not read your settings, so the defaults apply. Restart the app to try again.',
+    newerVersion: 'Your settings were saved by a newer Mitreline, so the defaults apply.',
+    corrupt: 'Your settings were damaged and have been reset.',
   },
 } as const;
 
@@ -103,8 +104,8 @@ export const NOT_SAVED = {
   settings: 'Could not save your settings',
 } as const;
 
-export const WRITE_FAULTS = {
-  locked: 'Saving is off, to protect the saved data that could not be read.',
-  full: 'Saved jobs have reached the 1 MB limit. Delete some to make room.',
-  failed: 'The phone’s storage may be full. Free some space, then try again.',
+export const WRITE_ERROR_MESSAGES = {
+  readOnly: 'Saving is off, to protect the saved data that could not be read.',
+  tooLarge: 'Saved jobs have reached the 1 MB limit. Delete some to make room.',
+  writeFailed: 'The phone’s storage may be full. Free some space, then try again.',
 } as const;

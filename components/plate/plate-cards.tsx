@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ALLOWANCE_NOTE } from '@/constants/wording';
+import { plateFigures } from '@/hooks/bend/plate-figures';
+import type { Report } from '@/hooks/bend/report';
+import { GUTTER_PX } from '@/hooks/result/result-layout';
+
+import { Banner } from '../ui/banner';
+import { getCardContentWidthPx } from '../ui/card';
+
+import { FigureCard } from './figure-card';
+import { NestMarkingCard } from './nest-marking-card';
+import { NestView } from './nest-view';
+
+export function PlateCards({ report, widthPx }: { report: Report; widthPx: number }): ReactNode {
+  const { sizes, nest, checks } = plateFigures(report.result, report.decimals);
+  return (
+    <View style={styles.cards}>
+      <FigureCard {...sizes}>
+        <Banner message={ALLOWANCE_NOTE} />
+      </FigureCard>
+      <FigureCard {...nest}>
+        <NestView report={report} widthPx={getCardContentWidthPx(widthPx)} />
+      </FigureCard>
+      <NestMarkingCard report={report} />
+      <FigureCard {...checks} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ cards: { gap: GUTTER_PX } });

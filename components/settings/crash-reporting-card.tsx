@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, Switch, View } from 'react-native';
+import { useDispatch } from 'react-redux';
+
+import { SPACE } from '@/constants/theme';
+import { useServices } from '@/hooks/services/use-services';
+import { updateSettings } from '@/hooks/store/settings';
+import { useAppSelector } from '@/hooks/store/use-store';
+import { useColors } from '@/hooks/theme/use-theme';
+
+import { Card } from '../ui/card';
+import { Text } from '../ui/text';
+
+export function CrashReportingCard(): ReactNode {
+  const colors = useColors();
+  const dispatch = useDispatch();
+  const hasReporter = useServices().crashReporter !== undefined;
+  const isEnabled = useAppSelector((state) => state.settings.crashReporting);
+
+  return (
+    <Card>
+      <View style={styles.row}>
+        <Text preset="strong" style={styles.label}>
+          Crash reporting
+        </Text>
+        <Switch
+          aria-label="Crash reporting"
+          disabled={!hasReporter}
+          value={hasReporter && isEnabled}
+          onValueChange={(crashReporting) => {
+            dispatch(updateSettings({ crashReporting }));
+          }}
+          hitSlop={SPACE.md}
+          trackColor={{ false: colors.outline, true: colors.accent }}
+        />
+      </View>
+      <Text preset="detail" color="secondaryText">
+        {hasReporter
+          ? 'Reports stay on this phone. Nothing is sent.'
+          : 'This build collects no crash reports.'}
+      </Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  label: { flex: 1 },
+});

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+
+import { plateFigures } from '@/hooks/bend/plate-figures';
+import type { Report } from '@/hooks/bend/report';
+
+import { FigureCard } from '../plate/figure-card';
+import { NestMarkingCard } from '../plate/nest-marking-card';
+import { NestView } from '../plate/nest-view';
+import { getCardContentWidthPx } from '../ui/card';
+
+import { IMAGE_COLUMN_PX, ImageColumn, ImageRow } from './image-columns';
+import { ImageSummary } from './image-summary';
+
+export function PlateImage({ report }: { report: Report }): ReactNode {
+  const { sizes, nest, checks } = plateFigures(report.result, report.decimals);
+  return (
+    <ImageRow>
+      <ImageColumn>
+        <ImageSummary report={report} />
+        <FigureCard {...sizes} />
+      </ImageColumn>
+      <ImageColumn>
+        <FigureCard {...nest}>
+          <NestView report={report} widthPx={getCardContentWidthPx(IMAGE_COLUMN_PX)} />
+        </FigureCard>
+        <FigureCard {...checks} />
+      </ImageColumn>
+      <ImageColumn>
+        <NestMarkingCard report={report} />
+      </ImageColumn>
+    </ImageRow>
+  );
+}

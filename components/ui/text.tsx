@@ -1,0 +1,33 @@
+import { type ReactNode, use } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import type { ColorName, TextPreset } from '@/constants/theme';
+import { getFontStyle } from '@/hooks/drawing/text-metrics';
+import { OffscreenContext } from '@/hooks/share/offscreen-context';
+import { useColors, useTextScale } from '@/hooks/theme/use-theme';
+
+interface TextProps extends NativeTextProps {
+  preset?: TextPreset;
+  color?: ColorName;
+}
+
+export function Text({
+  preset = 'body',
+  color = 'text',
+  style,
+  testID,
+  ...props
+}: TextProps): ReactNode {
+  const colors = useColors();
+  const fontStyle = getFontStyle(preset, useTextScale());
+  const isOffscreen = use(OffscreenContext);
+  return (
+    <NativeText
+      testID={isOffscreen ? undefined : testID}
+      // `fontStyle` already includes the system font scale.
+      allowFontScaling={false}
+      style={[fontStyle, { color: colors[color] }, style]}
+      {...props}
+    />
+  );
+}

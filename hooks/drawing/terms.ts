@@ -1,0 +1,67 @@
+import { calculateBend } from '../bend/calculate';
+import type { Bend } from '../bend/schema';
+
+import {
+  createPolyline,
+  type Drawing,
+  type Label,
+  type PointMm,
+  PRIORITY,
+  type Side,
+} from './drawing';
+import { drawElevation, getSections, type Section } from './elevation';
+
+const BEND_CENTER: PointMm = [0, 0];
+
+const ILLUSTRATED_BEND: Bend = {
+  diameterMm: 200,
+  diameterType: 'mean',
+  bendRadiusMm: 330,
+  pieces: 3,
+  turnAngleDeg: 90,
+  divisions: 12,
+};
+
+function getMidpoint([fromX, fromY]: PointMm, [toX, toY]: PointMm): PointMm {
+  return [(fromX + toX) / 2, (fromY + toY) / 2];
+}
+
+function createLabel(text: string, anchor: PointMm, side: Side = 'center'): Label {
+  return { role: side === 'center' ? 'name' : 'note', text, anchor, side, priority: PRIORITY.name };
+}
+
+/** A three-piece bend labelled with the terms that the app uses, for the help page. */
+export function drawTerms(): Drawing {
+  const result = calculateBend(ILLUSTRATED_BEND);
+  const { bounds, paths } = drawElevation(result, 'end');
+  const sections = getSections(result) as [Section, Section, Section, Section];
+  const [startFace, firstJoint, secondJoint, endFace] = sections;
+  const squareCutEnd: PointMm = [firstJoint.back[0], firstJoint.throat[1]];
+
+  return {
+    bounds,
+    paths: [
+      ...paths,
+      { role: 'mark', segments: createPolyline(startFace.throat, BEND_CENTER, endFace.throat) },
+      { role: 'mark', segments: createPolyline(firstJoint.throat, squareCutEnd) },
+    ],
+    labels: [
+      createLabel('End piece', getMidpoint(startFace.throat, squareCutEnd)),
+      createLabel('Mitre angle α', getMidpoint(squareCutEnd, firstJoint.axis)),
+      createLabel('Middle piece', getMidpoint(firstJoint.axis, secondJoint.axis)),
+      createLabel('End piece', getMidpoint(secondJoint.axis, endFace.axis)),
+      createLabel('Throat', getMidpoint(firstJoint.throat, secondJoint.throat)),
+      createLabel('Back', getMidpoint(firstJoint.back, secondJoint.back)),
+      createLabel('Angle of turn θ', getMidpoint(startFace.throat, BEND_CENTER), 'above'),
+      {
+        ...createLabel('Diameter D', startFace.axis, 'below'),
+        dimension: [startFace.back, startFace.throat],
+      },
+      {
+        ...createLabel('Bend radius R', getMidpoint(startFace.axis, BEND_CENTER), 'below'),
+        rowOffset: 1,
+        dimension: [startFace.axis, BEND_CENTER],
+      },
+    ],
+  };
+}

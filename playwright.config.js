@@ -1,0 +1,21 @@
+import { defineConfig } from '@playwright/test';
+
+import { getLaunchOptions } from './dev/chromium';
+
+export default defineConfig({
+  testDir: 'test',
+  testMatch: '*.spec.ts',
+  outputDir: 'test-results/playwright',
+  reporter: [['dot'], ['json', { outputFile: 'test-results/playwright.json' }]],
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: '100%',
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  use: {
+    viewport: { width: 360, height: 740 },
+    hasTouch: true,
+    permissions: ['clipboard-read', 'clipboard-write'],
+    launchOptions: getLaunchOptions(),
+  },
+});
