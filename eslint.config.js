@@ -38,7 +38,7 @@ const OTHER_ROUNDING = [
 ].map((entry) => ({ ...entry, message: 'Figures are rounded in hooks/bend/format.ts alone.' }));
 
 module.exports = defineConfig([
-  globalIgnores(['dist', 'test-results', '**/.expo', '**/expo-env.d.ts']),
+  globalIgnores(['**/dist', 'test-results', '**/.expo', '**/expo-env.d.ts']),
   expo,
   {
     settings: { 'import/internal-regex': '^@/' },

@@ -13,16 +13,23 @@ const UNCOMPILED = [
 
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
 
-const screensOn = (platform) => ({
+const createScreenProject = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
+  clearMocks: true,
+  fakeTimers: { enableGlobally: true },
   testMatch: ['**/test/screens/**/*.test.tsx'],
   setupFilesAfterEnv: ['<rootDir>/test/support/native-setup.ts'],
   transformIgnorePatterns: [
     `/node_modules/(?!${UNCOMPILED.join('|')})`,
     '/node_modules/@react-native/babel-preset/',
   ],
-  moduleNameMapper,
+  moduleNameMapper: {
+    ...moduleNameMapper,
+    // Metro resolves this to the source. The worklets plugin cannot transform the CommonJS build.
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
 });
 
 module.exports = {
@@ -35,7 +42,7 @@ module.exports = {
       transformIgnorePatterns: ['/node_modules/(?!uuid)'],
       moduleNameMapper,
     },
-    screensOn('ios'),
-    screensOn('android'),
+    createScreenProject('ios'),
+    createScreenProject('android'),
   ],
 };

@@ -10,10 +10,10 @@ import { useColors } from '@/hooks/theme/use-theme';
 import { Text } from '../ui/text';
 
 /** The opaque background masks any line that passes behind the text. */
-const LABEL_COLORS: Record<LabelRole, { foreground: ColorName; background: ColorName }> = {
+const LABEL_COLORS: Record<LabelRole, { foreground: ColorName; background?: ColorName }> = {
   note: { foreground: 'secondaryText', background: 'surface' },
   name: { foreground: 'text', background: 'plate' },
-  figure: { foreground: 'text', background: 'surface' },
+  figure: { foreground: 'text' },
   highlight: { foreground: 'onAccent', background: 'accent' },
 };
 
@@ -34,7 +34,7 @@ export function DrawingLabel({ label, box }: { label: Label; box: BoxPx }): Reac
       style={[
         styles.label,
         label.isRotated && styles.rotated,
-        { left, top, width, backgroundColor: colors[background] },
+        { left, top, width, backgroundColor: background && colors[background] },
       ]}
     >
       {label.text}

@@ -74,29 +74,31 @@ export function BendFields({ form }: { form: BendForm }): ReactNode {
           unit="mm"
           testID="radius"
         />
-        <View style={styles.row}>
-          <View style={halfWidthStyle}>
-            <TextField
-              {...commonProps}
-              name="pieces"
-              nextField="turnAngleDeg"
-              label="Total pieces"
-              hint={hints.pieces}
-              keyboardType="number-pad"
-              testID="pieces"
-            />
+        <Field hint={hints.pieces}>
+          <View style={styles.row}>
+            <View style={halfWidthStyle}>
+              <TextField
+                {...commonProps}
+                name="pieces"
+                nextField="turnAngleDeg"
+                label="Total pieces"
+
+                keyboardType="number-pad"
+                testID="pieces"
+              />
+            </View>
+            <View style={halfWidthStyle}>
+              <TextField
+                {...commonProps}
+                name="turnAngleDeg"
+                label="Angle of turn"
+
+                unit="°"
+                testID="angle"
+              />
+            </View>
           </View>
-          <View style={halfWidthStyle}>
-            <TextField
-              {...commonProps}
-              name="turnAngleDeg"
-              label="Angle of turn"
-              hint={hints.turnAngleDeg}
-              unit="°"
-              testID="angle"
-            />
-          </View>
-        </View>
+        </Field>
         <Field label="Divisions" hint={hints.divisions}>
           <Controller
             control={form.control}

@@ -20,17 +20,20 @@ export function Field({
   ref,
   children,
 }: PropsWithChildren<FieldProps>): ReactNode {
+  const message = error ?? hint;
   return (
     <View ref={ref} collapsable={false} style={styles.field}>
       {label && <Text preset="strong">{label}</Text>}
       {children}
-      <Text
-        preset="detail"
-        color={error ? 'error' : 'secondaryText'}
-        aria-live={error ? 'polite' : 'off'}
-      >
-        {error ?? hint}
-      </Text>
+      {message && (
+        <Text
+          preset="detail"
+          color={error ? 'error' : 'secondaryText'}
+          aria-live={error ? 'polite' : 'off'}
+        >
+          {message}
+        </Text>
+      )}
     </View>
   );
 }

@@ -18,7 +18,7 @@ interface TextFieldProps {
   /** Focused by the keyboard's Next key. Without it, the key is Done. */
   nextField?: TextFieldName;
   label: string;
-  hint: string;
+  hint?: string;
   unit?: string;
   keyboardType?: 'decimal-pad' | 'number-pad' | 'default';
   testID: string;

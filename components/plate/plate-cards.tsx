@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ALLOWANCE_NOTE } from '@/constants/wording';
 import { plateFigures } from '@/hooks/bend/plate-figures';
 import type { Report } from '@/hooks/bend/report';
 import { GUTTER_PX } from '@/hooks/result/result-layout';
 
-import { Banner } from '../ui/banner';
+import { AllowanceBanner } from '../result/allowance-banner';
 import { getCardContentWidthPx } from '../ui/card';
 
 import { FigureCard } from './figure-card';
@@ -18,7 +17,7 @@ export function PlateCards({ report, widthPx }: { report: Report; widthPx: numbe
   return (
     <View style={styles.cards}>
       <FigureCard {...sizes}>
-        <Banner message={ALLOWANCE_NOTE} />
+        <AllowanceBanner />
       </FigureCard>
       <FigureCard {...nest}>
         <NestView report={report} widthPx={getCardContentWidthPx(widthPx)} />

@@ -2,8 +2,8 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '@/constants/theme';
-import { ALLOWANCE_NOTE, MITRE_DATUM } from '@/constants/wording';
-import { describeInputs, describeMarking } from '@/hooks/bend/describe';
+import { MITRE_DATUM } from '@/constants/wording';
+import { describeMarking, describeSize, describeTurn } from '@/hooks/bend/describe';
 import { formatAngle, formatCount } from '@/hooks/bend/format';
 import { divisionsAdvice } from '@/hooks/bend/marking-error';
 import { pieceOn, type Report } from '@/hooks/bend/report';
@@ -17,7 +17,10 @@ import { Card, getCardContentWidthPx } from '../ui/card';
 import { InlineList } from '../ui/inline-list';
 import { Text } from '../ui/text';
 
+import { AllowanceBanner } from './allowance-banner';
+
 const ELEVATION_WIDTH_FRACTION = 0.35;
+const MAX_ELEVATION_SIZE_PX = 116;
 
 interface SummaryCardProps {
   report: Report;
@@ -36,45 +39,49 @@ export const SummaryCard = memo(function SummaryCard({
     measureTextWidthPx(mitreAngle, 'display', textScale),
     measureTextWidthPx(MITRE_DATUM, 'detail', textScale),
   );
-  const elevationSizePx = Math.floor(ELEVATION_WIDTH_FRACTION * getCardContentWidthPx(widthPx));
+  const elevationSizePx = Math.min(
+    ELEVATION_WIDTH_FRACTION * getCardContentWidthPx(widthPx),
+    MAX_ELEVATION_SIZE_PX,
+  );
 
   return (
     <Card>
-      <View style={styles.row}>
-        <View style={[styles.angles, { flexBasis: minTextWidthPx }]}>
-          <View accessible>
-            <Text preset="strongDetail" color="secondaryText">
-              Mitre angle
-            </Text>
-            <Text preset="display" testID="mitre-angle">
-              {mitreAngle}
-            </Text>
-            <Text preset="detail" color="secondaryText">
-              {MITRE_DATUM}
+      <View>
+        <View style={styles.row}>
+          <View style={[styles.angles, { flexBasis: minTextWidthPx }]}>
+            <View accessible>
+              <Text preset="strongDetail" color="secondaryText">
+                Mitre angle
+              </Text>
+              <Text preset="display" testID="mitre-angle">
+                {mitreAngle}
+              </Text>
+              <Text preset="detail" color="secondaryText">
+                {MITRE_DATUM}
+              </Text>
+            </View>
+            <Text>
+              Segment angle{' '}
+              <Text preset="strong" testID="segment-angle">
+                {formatAngle(result.segmentAngleDeg)}
+              </Text>
             </Text>
           </View>
+          <ElevationView
+            result={result}
+            sizePx={elevationSizePx}
+            selectedPiece={pieceOn(tab, result)}
+          />
         </View>
-        <ElevationView
-          result={result}
-          sizePx={elevationSizePx}
-          selectedPiece={pieceOn(tab, result)}
-        />
-      </View>
-      <View>
-        <Text>
-          Segment angle{' '}
-          <Text preset="strong" testID="segment-angle">
-            {formatAngle(result.segmentAngleDeg)}
-          </Text>
-        </Text>
         <Text>2 end pieces, {formatCount(result.middleCount, 'middle piece')}</Text>
-        <InlineList items={describeInputs(result.bend)} />
+        <InlineList items={describeSize(result.bend)} />
+        <InlineList items={describeTurn(result.bend)} />
       </View>
       {bendWarnings(result).map(({ kind, text }) => (
         <Banner key={kind} testID={`${kind}-warning`} message={text} />
       ))}
       {divisionsAdvice(result, decimals) && <Banner message={describeMarking(result, decimals)} />}
-      <Banner message={ALLOWANCE_NOTE} />
+      <AllowanceBanner />
     </Card>
   );
 });

@@ -10,36 +10,47 @@ import { useColors } from '@/hooks/theme/use-theme';
 
 import { Card } from '../ui/card';
 import { Text } from '../ui/text';
+import { Touchable } from '../ui/touchable';
 
 export function CrashReportingCard(): ReactNode {
   const colors = useColors();
   const dispatch = useDispatch();
   const hasReporter = useServices().crashReporter !== undefined;
-  const isEnabled = useAppSelector((state) => state.settings.crashReporting);
+  const isEnabled = useAppSelector((state) => hasReporter && state.settings.crashReporting);
 
+  function toggleReporting(): void {
+    dispatch(updateSettings({ crashReporting: !isEnabled }));
+  }
+
+  // The whole card is the touch target, because a native switch is under 44 points high.
   return (
-    <Card>
-      <View style={styles.row}>
-        <Text preset="strong" style={styles.label}>
-          Crash reporting
+    <Touchable
+      accessible={false}
+      role={undefined}
+      tabIndex={-1}
+      disabled={!hasReporter}
+      onPress={toggleReporting}
+    >
+      <Card>
+        <View style={styles.row}>
+          <Text preset="strong" style={styles.label}>
+            Crash reporting
+          </Text>
+          <Switch
+            aria-label="Crash reporting"
+            disabled={!hasReporter}
+            value={isEnabled}
+            onValueChange={toggleReporting}
+            trackColor={{ false: colors.outline, true: colors.accent }}
+          />
+        </View>
+        <Text preset="detail" color="secondaryText">
+          {hasReporter
+            ? 'Reports stay on this phone. Nothing is sent.'
+            : 'This build collects no crash reports.'}
         </Text>
-        <Switch
-          aria-label="Crash reporting"
-          disabled={!hasReporter}
-          value={hasReporter && isEnabled}
-          onValueChange={(crashReporting) => {
-            dispatch(updateSettings({ crashReporting }));
-          }}
-          hitSlop={SPACE.md}
-          trackColor={{ false: colors.outline, true: colors.accent }}
-        />
-      </View>
-      <Text preset="detail" color="secondaryText">
-        {hasReporter
-          ? 'Reports stay on this phone. Nothing is sent.'
-          : 'This build collects no crash reports.'}
-      </Text>
-    </Card>
+      </Card>
+    </Touchable>
   );
 }
 

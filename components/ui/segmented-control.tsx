@@ -7,7 +7,7 @@ import { createThemedStyles } from '@/hooks/theme/use-theme';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
-export interface Segment<Value> {
+interface Segment<Value> {
   value: Value;
   label: string;
   testID?: string;

@@ -31,3 +31,7 @@ export function Text({
     />
   );
 }
+
+export function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', '\u00A0');
+}

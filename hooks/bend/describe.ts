@@ -3,12 +3,11 @@ import { type Decimals, formatBoundMm, formatCount, formatExact, formatMm } from
 import { divisionsAdvice, markingErrorMm } from './marking-error';
 import type { Bend } from './schema';
 
-/** The inputs, unrounded, as short phrases. */
-export function describeInputs(bend: Bend): string[] {
+/** The diameter and bend radius, unrounded. */
+export function describeSize(bend: Bend): string[] {
   return [
     `Ø${formatExact(bend.diameterMm)} mm ${bend.diameterType}`,
     `R${formatExact(bend.bendRadiusMm)} mm`,
-    ...describeTurn(bend),
   ];
 }
 

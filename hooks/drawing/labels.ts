@@ -11,9 +11,9 @@ import {
 import { getFontStyle, measureTextWidthPx } from './text-metrics';
 
 export const LABEL_TEXT: Record<LabelRole, { preset: TextPreset; paddingPx: number }> = {
-  note: { preset: 'drawing', paddingPx: 2 },
+  note: { preset: 'drawing', paddingPx: 2.5 },
   name: { preset: 'drawing', paddingPx: 2 },
-  figure: { preset: 'drawingFigure', paddingPx: 2 },
+  figure: { preset: 'drawingFigure', paddingPx: 4 },
   highlight: { preset: 'drawingFigure', paddingPx: 5 },
 };
 

@@ -5,7 +5,7 @@ import { nestBend } from '../bend/nesting';
 import { createCutCurve } from './cut-curve';
 import { createPolyline, type Drawing, type Label, PRIORITY } from './drawing';
 import { clampValue } from './projection';
-import { createSizeLabels } from './size-labels';
+import { createHeightLabel, createWidthLabel } from './size-labels';
 
 /** Each number is anchored where its piece is widest: mid-plate if odd, the left edge if even. */
 function createPieceLabels(result: BendResult, lengthMm: number): Label[] {
@@ -58,7 +58,8 @@ export function drawNest(result: BendResult, decimals: Decimals): Drawing {
     labels: [
       ...datumLabels,
       ...createPieceLabels(result, heightMm),
-      ...createSizeLabels(bounds, decimals),
+      createWidthLabel(bounds, decimals),
+      createHeightLabel(bounds, decimals),
     ],
   };
 }

@@ -12,7 +12,7 @@ import {
   type PathSegment,
   PRIORITY,
 } from './drawing';
-import { createSizeLabels } from './size-labels';
+import { createHeightLabel, createWidthLabel } from './size-labels';
 
 /** One unrolled piece. Its datum, the square edge or the centreline, is at y = 0. */
 export interface Pattern {
@@ -118,13 +118,14 @@ export function drawPattern(pattern: Pattern): Drawing {
     labels: [
       createDatumLabel(pattern),
       ...createThroatAndBackLabels(bounds, 'above'),
-      ...createSizeLabels(bounds, pattern.decimals, 1),
+      createWidthLabel(bounds, pattern.decimals, 1),
+      createHeightLabel(bounds, pattern.decimals),
       ...pattern.result.endOrdinates.map((_, line) => createNumberLabel(pattern, line)),
     ],
   };
 }
 
-/** Like `drawPattern`, with each line's ordinate above it and Throat and Back moved below. */
+/** Every line has its ordinate above it, so the other labels are all below the pattern. */
 export function drawPatternWithOrdinates(pattern: Pattern): Drawing {
   const bounds = getPatternBounds(pattern);
   return {
@@ -133,7 +134,7 @@ export function drawPatternWithOrdinates(pattern: Pattern): Drawing {
     labels: [
       createDatumLabel(pattern),
       ...createThroatAndBackLabels(bounds, 'below'),
-      ...createSizeLabels(bounds, pattern.decimals, 2),
+      createWidthLabel(bounds, pattern.decimals, 2),
       ...pattern.result.endOrdinates.flatMap((_, line) => [
         createNumberLabel(pattern, line),
         { ...createOrdinateLabel(pattern, line), isRotated: true },

@@ -1,10 +1,11 @@
-import { calculateBend } from '../bend/calculate';
+import { calculateBend, toRadians } from '../bend/calculate';
 import type { Bend } from '../bend/schema';
 
 import {
   createPolyline,
   type Drawing,
   type Label,
+  type Path,
   type PointMm,
   PRIORITY,
   type Side,
@@ -12,6 +13,7 @@ import {
 import { drawElevation, getSections, type Section } from './elevation';
 
 const BEND_CENTER: PointMm = [0, 0];
+const ARC_SEGMENT_COUNT = 12;
 
 const ILLUSTRATED_BEND: Bend = {
   diameterMm: 200,
@@ -24,6 +26,15 @@ const ILLUSTRATED_BEND: Bend = {
 
 function getMidpoint([fromX, fromY]: PointMm, [toX, toY]: PointMm): PointMm {
   return [(fromX + toX) / 2, (fromY + toY) / 2];
+}
+
+/** An arc that marks an angle at `vertex`, clockwise from the negative x axis. */
+function createAngleArc([xMm, yMm]: PointMm, radiusMm: number, angleDeg: number): Path {
+  const points = Array.from({ length: ARC_SEGMENT_COUNT + 1 }, (_, index): PointMm => {
+    const angleRad = toRadians((angleDeg * index) / ARC_SEGMENT_COUNT);
+    return [xMm - radiusMm * Math.cos(angleRad), yMm + radiusMm * Math.sin(angleRad)];
+  });
+  return { role: 'highlight', segments: createPolyline(...points) };
 }
 
 function createLabel(text: string, anchor: PointMm, side: Side = 'center'): Label {
@@ -44,15 +55,17 @@ export function drawTerms(): Drawing {
       ...paths,
       { role: 'mark', segments: createPolyline(startFace.throat, BEND_CENTER, endFace.throat) },
       { role: 'mark', segments: createPolyline(firstJoint.throat, squareCutEnd) },
+      createAngleArc(firstJoint.throat, 130, result.mitreAngleDeg),
+      createAngleArc(BEND_CENTER, 100, ILLUSTRATED_BEND.turnAngleDeg),
     ],
     labels: [
       createLabel('End piece', getMidpoint(startFace.throat, squareCutEnd)),
-      createLabel('Mitre angle α', getMidpoint(squareCutEnd, firstJoint.axis)),
+      createLabel('α', [firstJoint.throat[0] - 160, firstJoint.throat[1] + 30]),
       createLabel('Middle piece', getMidpoint(firstJoint.axis, secondJoint.axis)),
       createLabel('End piece', getMidpoint(secondJoint.axis, endFace.axis)),
       createLabel('Throat', getMidpoint(firstJoint.throat, secondJoint.throat)),
       createLabel('Back', getMidpoint(firstJoint.back, secondJoint.back)),
-      createLabel('Angle of turn θ', getMidpoint(startFace.throat, BEND_CENTER), 'above'),
+      createLabel('θ', [-95, 95]),
       {
         ...createLabel('Diameter D', startFace.axis, 'below'),
         dimension: [startFace.back, startFace.throat],

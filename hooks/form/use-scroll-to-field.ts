@@ -5,6 +5,9 @@ import { SPACE } from '@/constants/theme';
 
 import { clampValue } from '../drawing/projection';
 
+/** Includes the hint shared by two side-by-side fields, which is outside both. */
+const BOTTOM_MARGIN_PX = 28;
+
 interface ScrollToField {
   scrollProps: ScrollViewProps & { ref: RefObject<ScrollView | null> };
   /** Ref for the view that contains every field. */
@@ -23,7 +26,7 @@ export function useScrollToField(): ScrollToField {
     if (!contentRef.current) return;
     fieldRef.current?.measureLayout(contentRef.current, (_x, fieldTopPx, _width, fieldHeightPx) => {
       const { topPx, heightPx } = viewportRef.current;
-      const minOffsetPx = fieldTopPx + fieldHeightPx + SPACE.sm - heightPx;
+      const minOffsetPx = fieldTopPx + fieldHeightPx + BOTTOM_MARGIN_PX - heightPx;
       const offsetPx = clampValue(topPx, minOffsetPx, fieldTopPx - SPACE.xs);
       if (offsetPx !== topPx) scrollRef.current?.scrollTo({ y: offsetPx });
     });

@@ -9,9 +9,9 @@ import type { GestureLibrary } from './gesture-library';
 export function useGestureLibrary(): GestureLibrary | undefined {
   const [library, setLibrary] = useState<GestureLibrary>();
   useEffect(() => {
-    import('./gesture-library').then(({ gestureLibrary }) => {
-      startTransition(() => setLibrary(gestureLibrary));
-    });
+    import('./gesture-library')
+      .then(({ gestureLibrary }) => startTransition(() => setLibrary(gestureLibrary)))
+      .catch(console.warn);
   }, []);
   return library;
 }
