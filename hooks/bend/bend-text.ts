@@ -48,7 +48,8 @@ function fieldError(bend: Bend, field: NumberField, typed: TypedNumber): string 
 
 export function readBend(text: BendText): BendReading {
   const typed = forEachField((field) => readTypedNumber(text[field], UNITS[field]));
-  const bend = { ...text, ...forEachField((field) => typed[field].value) };
+  // NaN would make zod skip the cross-field rules. 0 does not, and is invalid in every field.
+  const bend = { ...text, ...forEachField((field) => typed[field].value || 0) };
   const errors = forEachField((field) => fieldError(bend, field, typed[field]));
   return Object.values(errors).some(Boolean) ? { errors } : { bend, errors };
 }

@@ -1,4 +1,5 @@
-import * as z from 'zod';
+// Under Metro, zod's default entry point adds 500 kB and evaluates every locale at startup.
+import { z } from 'zod/v3';
 
 import {
   DIAMETER_MM,
@@ -9,42 +10,33 @@ import {
 } from '@/constants/limits';
 import { RULES } from '@/constants/wording';
 
-/** Runs a rule between fields as soon as those fields are valid, whatever the others hold. */
-function onceValid(...fields: PropertyKey[]): (payload: z.core.ParsePayload) => boolean {
-  return ({ issues }) => issues.every(({ path }) => path?.[0] && !fields.includes(path[0]));
+export type Divisions = (typeof DIVISIONS)[number];
+
+export const divisionsSchema = z.custom<Divisions>((value) => DIVISIONS.includes(value));
+
+export const bendFieldsSchema = z.object({
+  diameterMm: z.number().min(DIAMETER_MM.min, RULES.diameter).max(DIAMETER_MM.max, RULES.diameter),
+  diameterType: z.enum(['mean', 'outer']),
+  bendRadiusMm: z
+    .number()
+    .positive(RULES.radiusTooSmall)
+    .max(MAX_BEND_RADIUS_MM, RULES.radiusTooLarge),
+  pieces: z.number().int(RULES.pieces).min(PIECES.min, RULES.pieces).max(PIECES.max, RULES.pieces),
+  turnAngleDeg: z.number().positive(RULES.angle).max(MAX_TURN_DEG, RULES.angle),
+  divisions: divisionsSchema,
+});
+
+export type Bend = z.infer<typeof bendFieldsSchema>;
+
+export function checkCrossFieldRules(bend: Bend, context: z.RefinementCtx): void {
+  // An out-of-range `diameterMm` is reported on that field only.
+  if (bend.diameterMm <= DIAMETER_MM.max && bend.bendRadiusMm < bend.diameterMm / 2) {
+    context.addIssue({ code: 'custom', path: ['bendRadiusMm'], message: RULES.radiusTooSmall });
+  }
+  // A 180° turn at one joint has a 90° mitre, and tan 90° is undefined.
+  if (bend.pieces === PIECES.min && bend.turnAngleDeg === MAX_TURN_DEG) {
+    context.addIssue({ code: 'custom', path: ['pieces'], message: RULES.halfTurn });
+  }
 }
 
-export const divisionsSchema = z.literal(DIVISIONS);
-
-/** The rules for a bend, whether it is typed into the form or read from storage. */
-export const bendSchema = z
-  .object({
-    diameterMm: z.number(RULES.diameter).min(DIAMETER_MM.min).max(DIAMETER_MM.max),
-    diameterType: z.enum(['mean', 'outer']),
-    bendRadiusMm: z
-      .number(RULES.radiusTooLarge)
-      .positive(RULES.radiusTooSmall)
-      .max(MAX_BEND_RADIUS_MM),
-    pieces: z
-      .number(RULES.pieces)
-      .min(PIECES.min)
-      .max(PIECES.max)
-      // A failed `.int()` aborts the parse, which would hide the radius rule below.
-      .refine(Number.isInteger, RULES.pieces),
-    turnAngleDeg: z.number(RULES.angle).positive().max(MAX_TURN_DEG),
-    divisions: divisionsSchema,
-  })
-  .refine((bend) => bend.bendRadiusMm >= bend.diameterMm / 2, {
-    path: ['bendRadiusMm'],
-    error: RULES.radiusTooSmall,
-    when: onceValid('diameterMm', 'bendRadiusMm'),
-  })
-  // One joint cannot turn 180°: its cut would run along the pipe for ever (tan 90°).
-  .refine((bend) => bend.pieces > PIECES.min || bend.turnAngleDeg < MAX_TURN_DEG, {
-    path: ['pieces'],
-    error: RULES.halfTurn,
-    when: onceValid('pieces', 'turnAngleDeg'),
-  });
-
-export type Bend = z.infer<typeof bendSchema>;
-export type Divisions = Bend['divisions'];
+export const bendSchema = bendFieldsSchema.superRefine(checkCrossFieldRules);

@@ -1,17 +1,19 @@
-import * as z from 'zod';
+import { z } from 'zod/v3';
 
 import { nameFits } from '../bend/job-name';
-import { bendSchema, divisionsSchema } from '../bend/schema';
+import { bendFieldsSchema, checkCrossFieldRules, divisionsSchema } from '../bend/schema';
 
 /** Every later release must open every earlier version: see docs/architecture.md. */
 const FORMAT_VERSION = 1;
 
-const jobSchema = bendSchema.safeExtend({
-  id: z.string().min(1),
-  name: z.string().min(1).refine(nameFits),
-  createdAt: z.iso.datetime(),
-  updatedAt: z.iso.datetime(),
-});
+const jobSchema = bendFieldsSchema
+  .extend({
+    id: z.string().min(1),
+    name: z.string().min(1).refine(nameFits),
+    createdAt: z.string().datetime(),
+    updatedAt: z.string().datetime(),
+  })
+  .superRefine(checkCrossFieldRules);
 
 const pendingDeleteSchema = z.object({ jobId: z.string(), expiresAt: z.number() });
 
@@ -21,7 +23,7 @@ const jobsSchema = z.object({
 });
 
 const settingsSchema = z.object({
-  decimals: z.literal([1, 2]),
+  decimals: z.union([z.literal(1), z.literal(2)]),
   crashReporting: z.boolean(),
   lastDivisions: divisionsSchema,
 });

@@ -15,6 +15,7 @@ export { expect };
 
 /** Runs against the release web export. Any uncaught error or cross-origin request fails the test. */
 export const test = baseTest.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured first argument.
   origin: [async ({}, provide) => provide(await serveDirectory('dist')), { scope: 'worker' }],
   baseURL: ({ origin }, provide) => provide(origin),
   page: async ({ page, origin }, provide) => {
