@@ -51,13 +51,15 @@ const useStyles = createThemedStyles((colors) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingHorizontal: CARD_PADDING_PX,
+    paddingLeft: CARD_PADDING_PX - SELECTION_BAR_PX,
+    paddingRight: CARD_PADDING_PX,
+    borderLeftWidth: SELECTION_BAR_PX,
+    borderLeftColor: colors.surface,
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
   },
+  // Only colors change, so selecting a row does not lay out the table again.
   selectedRow: {
-    paddingLeft: CARD_PADDING_PX - SELECTION_BAR_PX,
-    borderLeftWidth: SELECTION_BAR_PX,
     borderLeftColor: colors.accent,
     backgroundColor: colors.highlight,
   },

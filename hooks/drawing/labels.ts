@@ -83,9 +83,10 @@ export function positionLabels(
 
   candidates.sort((a, b) => b.label.priority - a.label.priority || a.index - b.index);
   // A culled label still suppresses lower priorities, which keeps the remaining ones evenly spaced.
-  return candidates.filter(
-    ({ box }, rank) => !candidates.slice(0, rank).some((other) => hasOverlap(other.box, box)),
-  );
+  return candidates.filter((candidate) => {
+    const firstOverlapping = candidates.find(({ box }) => hasOverlap(box, candidate.box));
+    return firstOverlapping === candidate;
+  });
 }
 
 /** SVG path of the label's dimension line and end ticks, or '' if it has no `dimension`. */
