@@ -36,7 +36,8 @@ export function BendFields({ form }: { form: BendForm }): ReactNode {
   const hints = getHints(form, useDecimals());
   const halfWidthStyle = {
     flexGrow: 1,
-    flexBasis: MIN_FIELD_WIDTH_PX * Math.min(useTextScale(), 2),
+    flexShrink: 1,
+    flexBasis: MIN_FIELD_WIDTH_PX * useTextScale(),
   };
   const commonProps = { form, onFocusChange: setFocusedField };
 

@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/accessibility/use-announcement';
 
 import { Text } from '../ui/text';
 
@@ -20,17 +21,14 @@ export function Field({
   ref,
   children,
 }: PropsWithChildren<FieldProps>): ReactNode {
+  useAnnouncement(error);
   const message = error ?? hint;
   return (
     <View ref={ref} collapsable={false} style={styles.field}>
       {label && <Text preset="strong">{label}</Text>}
       {children}
       {message && (
-        <Text
-          preset="detail"
-          color={error ? 'error' : 'secondaryText'}
-          aria-live={error ? 'polite' : 'off'}
-        >
+        <Text preset="detail" color={error ? 'error' : 'secondaryText'}>
           {message}
         </Text>
       )}

@@ -9,6 +9,9 @@ import { TextScaleContext, useTextScale } from '@/hooks/theme/use-theme';
 import { ElevationView } from '../drawing/elevation-view';
 import { Text } from '../ui/text';
 
+/** Fits the longest angle, so the adjacent button does not resize during typing. */
+const MIN_WIDTH_PX = 140;
+
 export function LivePreview({ result }: { result: BendResult }): ReactNode {
   // Capped like the adjacent button, so both fit on one row.
   const textScale = Math.min(useTextScale(), TEXT_PRESETS.control.maxScale);
@@ -34,7 +37,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.sm,
-    minWidth: '45%',
+    minWidth: MIN_WIDTH_PX,
     paddingLeft: SPACE.xs,
   },
 });

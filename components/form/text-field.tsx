@@ -117,11 +117,13 @@ const useStyles = createThemedStyles((colors) => ({
   invalidBox: { borderColor: colors.error },
   input: {
     flex: 1,
-    minWidth: 0,
+
     minHeight: TOUCH_TARGET_PX,
     paddingHorizontal: SPACE.md,
     paddingVertical: 0,
     color: colors.text,
+    // Web only: these reset the browser's intrinsic input width and focus ring.
+    minWidth: 0,
     outlineWidth: 0,
     outlineStyle: 'solid',
   },

@@ -10,9 +10,9 @@ import { getGridLayout } from '@/hooks/result/table-layout';
 import { createThemedStyles, TextScaleContext } from '@/hooks/theme/use-theme';
 
 import { PatternCard } from '../result/pattern-card';
+import { ColumnTitles } from '../table/column-titles';
 import { GridCells } from '../table/grid-cells';
 import { MarkingNotes } from '../table/marking-notes';
-import { TableHeader } from '../table/table-header';
 import { CARD_PADDING_PX, getCardContentWidthPx } from '../ui/card';
 
 import { IMAGE_COLUMN_PX, ImageColumn, ImageRow } from './image-columns';
@@ -57,7 +57,7 @@ export function PieceImage({ report, piece }: { report: Report; piece: Piece }):
         <ImageRow>
           {rowGroups.map((rows, index) => (
             <View key={index} style={styles.table}>
-              <TableHeader columns={table.columns} layout={layout} />
+              <ColumnTitles columns={table.columns} layout={layout} />
               {rows.map((row) => (
                 <View key={row.line} style={[styles.row, row.line % 2 === 1 && styles.oddRow]}>
                   <GridCells row={row} columns={table.columns} layout={layout} />

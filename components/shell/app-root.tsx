@@ -22,7 +22,7 @@ interface AppRootProps {
   services: Services;
 }
 
-/** Keeps the splash screen visible until the fonts and the stored state have loaded. */
+/** Renders nothing until fonts and stored state have loaded. `RootStack` then hides the splash. */
 export function AppRoot({ routes, services }: AppRootProps): ReactNode {
   const [areFontsLoaded, fontError] = useFonts({
     [FONTS.regular]: IBMPlexSans_400Regular,
@@ -35,10 +35,6 @@ export function AppRoot({ routes, services }: AppRootProps): ReactNode {
   useEffect(() => {
     openStore(services.storage).then(setStore);
   }, [services.storage]);
-
-  useEffect(() => {
-    if (isReady) SplashScreen.hide();
-  }, [isReady]);
 
   if (!isReady) return null;
   return (

@@ -15,7 +15,7 @@ export const MarkingNotes = memo(function MarkingNotes({
 }: Pattern): ReactNode {
   return (
     <Card>
-      <Text preset="detail">{MEASURING_NOTES[piece]} </Text>
+      <Text preset="detail">{MEASURING_NOTES[piece]}</Text>
       <Text preset="detail" color="secondaryText">
         Straight lines between the marks stay within{' '}
         <Text preset="strongDetail" testID="marking-error">

@@ -1,58 +1,24 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { RADIUS, SPACE } from '@/constants/theme';
-import type { OrdinateColumn } from '@/hooks/bend/marking-table';
-import { TABLE_PRESETS, type TableLayout } from '@/hooks/result/table-layout';
-import { createThemedStyles, TextScaleContext } from '@/hooks/theme/use-theme';
+import { RADIUS } from '@/constants/theme';
+import { createThemedStyles } from '@/hooks/theme/use-theme';
 
-import { CARD_PADDING_PX } from '../ui/card';
-import { Text } from '../ui/text';
+import { ColumnTitles, type ColumnTitlesProps } from './column-titles';
 
-interface TableHeaderProps {
-  columns: OrdinateColumn[];
-  layout: TableLayout;
-}
-
-/** Hidden from screen readers, because each row's label names its own values. */
-export const TableHeader = memo(function TableHeader({
-  columns,
-  layout,
-}: TableHeaderProps): ReactNode {
+export const TableHeader = memo(function TableHeader(props: ColumnTitlesProps): ReactNode {
   const styles = useStyles();
-  const titles = ['Line', 'Angle', 'Along\nmm', ...columns.map(({ title }) => `${title}\nmm`)];
   return (
-    <TextScaleContext value={layout.textScale}>
-      <View aria-hidden style={styles.header}>
-        {layout.kind === 'stacked' ? (
-          <Text preset={TABLE_PRESETS.header}>Lengths in mm</Text>
-        ) : (
-          titles.map((title, index) => (
-            <Text
-              key={title}
-              preset={TABLE_PRESETS.header}
-              style={[index > 0 && styles.numeric, { width: layout.columnWidthsPx[index] }]}
-            >
-              {title}
-            </Text>
-          ))
-        )}
-      </View>
-    </TextScaleContext>
+    <View style={styles.header}>
+      <ColumnTitles {...props} />
+    </View>
   );
 });
 
 const useStyles = createThemedStyles((colors) => ({
   header: {
-    flexDirection: 'row',
-    paddingHorizontal: CARD_PADDING_PX,
-    paddingTop: SPACE.sm,
-    paddingBottom: SPACE.xs,
     borderTopLeftRadius: RADIUS.lg,
     borderTopRightRadius: RADIUS.lg,
-    borderBottomWidth: 1,
-    borderColor: colors.outline,
     backgroundColor: colors.surface,
   },
-  numeric: { textAlign: 'right' },
 }));

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACE } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/accessibility/use-announcement';
 import { useColors } from '@/hooks/theme/use-theme';
 
 import { Text } from './text';
@@ -21,6 +22,8 @@ interface BannerProps {
 export function Banner({ message, detail, severity = 'warning', testID }: BannerProps): ReactNode {
   const colors = useColors();
   const { background, foreground, role } = SEVERITIES[severity];
+  useAnnouncement(severity === 'error' ? message : undefined);
+
   return (
     <View role={role} style={[styles.banner, { backgroundColor: colors[background] }]}>
       <Text testID={testID} preset="strongDetail" color={foreground}>

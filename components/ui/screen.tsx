@@ -10,6 +10,9 @@ import { createThemedStyles } from '@/hooks/theme/use-theme';
 import { IconButton } from './icon-button';
 import { Text } from './text';
 
+/** The bottom bar's width on the narrowest supported phone, which every set of actions fits. */
+const MIN_ACTIONS_WIDTH_PX = 320;
+
 interface ScreenProps {
   title: string;
   hasBackButton?: boolean;
@@ -75,7 +78,8 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.sm,
-    minWidth: '50%',
+    flex: 1,
+    minWidth: MIN_ACTIONS_WIDTH_PX,
     padding: SPACE.xs,
   },
   content: { flex: 1, overflow: 'hidden' },

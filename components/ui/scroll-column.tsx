@@ -5,7 +5,7 @@ import { MAX_CONTENT_WIDTH_PX, SPACE } from '@/constants/theme';
 
 /** A centred, scrolling column of content. */
 export function ScrollColumn({ children }: PropsWithChildren): ReactNode {
-  // `tabIndex` lets a hardware keyboard scroll content that has no focusable child.
+  // Web only: `tabIndex` lets a keyboard scroll content that has no focusable child.
   return (
     <ScrollView tabIndex={0} contentContainerStyle={columnStyles.column}>
       {children}

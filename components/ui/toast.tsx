@@ -1,7 +1,8 @@
-import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { MAX_CONTENT_WIDTH_PX, RADIUS, SPACE, TOUCH_TARGET_PX } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/accessibility/use-announcement';
 import { createThemedStyles } from '@/hooks/theme/use-theme';
 
 import { Text } from './text';
@@ -14,10 +15,7 @@ interface ToastProps {
 
 export function Toast({ message, action }: ToastProps): ReactNode {
   const styles = useStyles();
-  // VoiceOver and TalkBack do not announce a newly mounted view, whatever its role.
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   return (
     <View role="status" style={styles.toast}>

@@ -110,37 +110,37 @@ function createThroatAndBackLabels(bounds: BoundsMm, side: 'above' | 'below'): L
   }));
 }
 
+/** The outline, marking lines, datum and line numbers, plus `extraLabels`. */
+function createDrawing(pattern: Pattern, extraLabels: Label[]): Drawing {
+  const numbers = pattern.result.endOrdinates.map((_, line) => createNumberLabel(pattern, line));
+  return {
+    bounds: getPatternBounds(pattern),
+    paths: createPaths(pattern),
+    labels: [createDatumLabel(pattern), ...extraLabels, ...numbers],
+  };
+}
+
 export function drawPattern(pattern: Pattern): Drawing {
   const bounds = getPatternBounds(pattern);
-  return {
-    bounds,
-    paths: createPaths(pattern),
-    labels: [
-      createDatumLabel(pattern),
-      ...createThroatAndBackLabels(bounds, 'above'),
-      createWidthLabel(bounds, pattern.decimals, 1),
-      createHeightLabel(bounds, pattern.decimals),
-      ...pattern.result.endOrdinates.map((_, line) => createNumberLabel(pattern, line)),
-    ],
-  };
+  return createDrawing(pattern, [
+    ...createThroatAndBackLabels(bounds, 'above'),
+    createWidthLabel(bounds, pattern.decimals, 1),
+    createHeightLabel(bounds, pattern.decimals),
+  ]);
 }
 
 /** Every line has its ordinate above it, so the other labels are all below the pattern. */
 export function drawPatternWithOrdinates(pattern: Pattern): Drawing {
   const bounds = getPatternBounds(pattern);
-  return {
-    bounds,
-    paths: createPaths(pattern),
-    labels: [
-      createDatumLabel(pattern),
-      ...createThroatAndBackLabels(bounds, 'below'),
-      createWidthLabel(bounds, pattern.decimals, 2),
-      ...pattern.result.endOrdinates.flatMap((_, line) => [
-        createNumberLabel(pattern, line),
-        { ...createOrdinateLabel(pattern, line), isRotated: true },
-      ]),
-    ],
-  };
+  const ordinates = pattern.result.endOrdinates.map((_, line) => ({
+    ...createOrdinateLabel(pattern, line),
+    isRotated: true,
+  }));
+  return createDrawing(pattern, [
+    ...createThroatAndBackLabels(bounds, 'below'),
+    createWidthLabel(bounds, pattern.decimals, 2),
+    ...ordinates,
+  ]);
 }
 
 /** Returns `drawing` with one line highlighted and labelled with its number and ordinate. */

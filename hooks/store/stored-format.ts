@@ -53,8 +53,11 @@ function parseJson(json: string): unknown {
   }
 }
 
-/** Matches a JSON object with no nested object. Braces inside strings are skipped. */
-const FLAT_OBJECT = /\{\s*"\w+"\s*:(?:[^{}"]|"(?:[^"\\]|\\.)*")*\}/g;
+/**
+ * Matches a JSON object with no nested object, skipping braces inside strings. The repetition is
+ * bounded because an unbalanced quote would otherwise extend a match to the end of the input.
+ */
+const FLAT_OBJECT = /\{\s*"\w+"\s*:(?:[^{}"]|"(?:[^"\\]|\\.)*"){0,500}\}/g;
 
 /** Every record is a flat object, so intact ones can be extracted even from truncated JSON. */
 function extractRecords<Item>(json: string, schema: z.ZodType<Item>): Item[] {

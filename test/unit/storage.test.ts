@@ -155,6 +155,13 @@ describe('at the 1 MB limit', () => {
     expect(getListedNames(await relaunchStore(storage))).toHaveLength(jobCount);
   });
 
+  test('one missing quote loses only the job that contains it', async () => {
+    const storage = createStorage(serializeJobs(jobs).replace('"mean"', '"mean'));
+    await launchStore(storage);
+
+    expect(getListedNames(await relaunchStore(storage))).toHaveLength(jobCount - 1);
+  });
+
   test('deleting a job frees space for the rejected one', async () => {
     const store = await launchStore(createStorage(serializeJobs(jobs)));
     await dispatchAndFlush(store, saveJob(EXAMPLE, name));
