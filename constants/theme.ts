@@ -55,6 +55,7 @@ export const TEXT_PRESETS = {
   display: { sizePx: 48, linePx: 54, font: FONTS.bold, maxScale: 1.35 },
   title: { sizePx: 20, linePx: 26, font: FONTS.bold, maxScale: 1.5 },
   figure: { sizePx: 20, linePx: 26, font: FONTS.bold, maxScale: 2 },
+  secondaryFigure: { sizePx: 20, linePx: 26, font: FONTS.regular, maxScale: 2 },
   strong: { sizePx: 16, linePx: 22, font: FONTS.bold, maxScale: 2 },
   body: { sizePx: 16, linePx: 22, font: FONTS.regular, maxScale: 2 },
   control: { sizePx: 15, linePx: 19, font: FONTS.bold, maxScale: 1.5 },

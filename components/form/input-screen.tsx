@@ -41,8 +41,8 @@ export function InputScreen({ job }: { job?: BendJob }): ReactNode {
           message="What you typed has not been saved."
           onDismiss={discardPrompt.cancelDiscard}
         >
-          <Button label="Discard" variant="destructive" onPress={discardPrompt.confirmDiscard} />
           <Button label="Keep editing" onPress={discardPrompt.cancelDiscard} />
+          <Button label="Discard" variant="destructive" onPress={discardPrompt.confirmDiscard} />
         </Dialog>
       )}
     </Screen>

@@ -117,7 +117,6 @@ const useStyles = createThemedStyles((colors) => ({
   invalidBox: { borderColor: colors.error },
   input: {
     flex: 1,
-
     minHeight: TOUCH_TARGET_PX,
     paddingHorizontal: SPACE.md,
     paddingVertical: 0,

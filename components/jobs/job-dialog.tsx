@@ -14,13 +14,13 @@ export function JobDialog({
   if (kind === 'confirmDelete') {
     return (
       <Dialog title="Delete this bend?" message={job.name} onDismiss={actions.closeDialog}>
-        <Button label="Delete" variant="destructive" onPress={() => actions.confirmDelete(job)} />
         <Button label="Cancel" onPress={actions.closeDialog} />
+        <Button label="Delete" variant="destructive" onPress={() => actions.confirmDelete(job)} />
       </Dialog>
     );
   }
   return (
-    <Dialog title={job.name} onDismiss={actions.closeDialog}>
+    <Dialog title={job.name} buttonLayout="column" onDismiss={actions.closeDialog}>
       <Button label="Duplicate" variant="primary" onPress={() => actions.duplicateJob(job)} />
       <Button label="Delete" variant="destructive" onPress={() => actions.requestDelete(job)} />
       <Button label="Cancel" onPress={actions.closeDialog} />

@@ -8,7 +8,6 @@ import { useScreenSize } from '@/hooks/theme/use-screen-size';
 import { useTextScale } from '@/hooks/theme/use-theme';
 
 import { PlateCards } from '../plate/plate-cards';
-import { MarkingNotes } from '../table/marking-notes';
 import { TableBody } from '../table/table-body';
 import { TableHeader } from '../table/table-header';
 import { Card, getCardContentWidthPx } from '../ui/card';
@@ -30,7 +29,9 @@ interface ResultViewProps {
 export function ResultView({ report, onTabChange, onZoom }: ResultViewProps): ReactNode {
   const { mode, columnWidthPx, patternHeight } = getResultLayout(useScreenSize(), useTextScale());
   const pieceView = usePieceView(report, getCardContentWidthPx(columnWidthPx));
-  const [selectedLine, setSelectedLine] = useState<number>();
+  const endSelection = useState<number>();
+  const middleSelection = useState<number>();
+  const [selectedLine, setSelectedLine] = report.tab === 'end' ? endSelection : middleSelection;
 
   function renderBody(): ReactNode {
     if (report.tab === 'plate') return <PlateCards report={report} widthPx={columnWidthPx} />;
@@ -46,13 +47,11 @@ export function ResultView({ report, onTabChange, onZoom }: ResultViewProps): Re
     }
     return (
       <TableBody
-        table={pieceView.table}
-        layout={pieceView.tableLayout}
+        key={report.tab}
+        {...pieceView}
         selectedLine={selectedLine}
         onSelectLine={setSelectedLine}
-      >
-        <MarkingNotes {...pieceView.pattern} />
-      </TableBody>
+      />
     );
   }
 

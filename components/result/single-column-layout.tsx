@@ -1,6 +1,7 @@
 import { type ReactNode, useEffect, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { BodyScrollContext } from '@/hooks/result/body-scroll-context';
 import { GUTTER_PX } from '@/hooks/result/result-layout';
 import { createThemedStyles } from '@/hooks/theme/use-theme';
 
@@ -24,7 +25,7 @@ export function SingleColumnLayout({
 }: SingleColumnLayoutProps): ReactNode {
   const styles = useStyles();
   const scrollRef = useRef<ScrollView>(null);
-  const metricsRef = useRef({ tab, offsetPx: 0, summaryHeightPx: 0 });
+  const metricsRef = useRef({ tab, offsetPx: 0, summaryHeightPx: 0, drawingHeightPx: 0 });
 
   useEffect(() => {
     const metrics = metricsRef.current;
@@ -34,6 +35,14 @@ export function SingleColumnLayout({
     if (isDrawingSticky && metrics.offsetPx <= metrics.summaryHeightPx) return;
     scrollRef.current?.scrollTo({ y: metrics.summaryHeightPx, animated: false });
   }, [tab, isDrawingSticky]);
+
+  function scrollBodyTo(offsetPx: number): void {
+    const { summaryHeightPx, drawingHeightPx } = metricsRef.current;
+    scrollRef.current?.scrollTo({
+      y: summaryHeightPx + drawingHeightPx + offsetPx,
+      animated: false,
+    });
+  }
 
   const drawingSection = drawing && <View style={styles.section}>{drawing}</View>;
   return (
@@ -57,13 +66,19 @@ export function SingleColumnLayout({
         >
           {summary}
         </View>
-        <View>{!isDrawingSticky && drawingSection}</View>
+        <View
+          onLayout={({ nativeEvent }) => {
+            metricsRef.current.drawingHeightPx = nativeEvent.layout.height;
+          }}
+        >
+          {!isDrawingSticky && drawingSection}
+        </View>
         <View style={styles.stickyHeader}>
           {isDrawingSticky && <View style={styles.section}>{tabBar}</View>}
           {isDrawingSticky && drawingSection}
           {tableHeader}
         </View>
-        {body}
+        <BodyScrollContext value={scrollBodyTo}>{body}</BodyScrollContext>
       </ScrollView>
     </>
   );

@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { BodyScrollContext } from '@/hooks/result/body-scroll-context';
 import { GUTTER_PX } from '@/hooks/result/result-layout';
 import { useScreenSize } from '@/hooks/theme/use-screen-size';
 
@@ -16,6 +17,12 @@ export function TwoColumnLayout({
 }: ResultSlots): ReactNode {
   // A phone in landscape shows one card at a time, and the drawing must be next to the table.
   const isDrawingFirst = useScreenSize().isLandscapePhone;
+  const scrollRef = useRef<ScrollView>(null);
+
+  function scrollBodyTo(offsetPx: number): void {
+    scrollRef.current?.scrollTo({ y: offsetPx, animated: false });
+  }
+
   return (
     <View style={styles.columns}>
       <ScrollView tabIndex={0} style={styles.column} contentContainerStyle={styles.content}>
@@ -26,8 +33,8 @@ export function TwoColumnLayout({
       <View style={styles.column}>
         <View style={styles.content}>{tabBar}</View>
         {tableHeader}
-        <ScrollView key={tab} tabIndex={0} contentContainerStyle={styles.content}>
-          {body}
+        <ScrollView key={tab} ref={scrollRef} tabIndex={0} contentContainerStyle={styles.content}>
+          <BodyScrollContext value={scrollBodyTo}>{body}</BodyScrollContext>
         </ScrollView>
       </View>
     </View>

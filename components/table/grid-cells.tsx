@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ColorName } from '@/constants/theme';
 import type { MarkingRow, OrdinateColumn } from '@/hooks/bend/marking-table';
-import { type GridLayout, TABLE_PRESETS } from '@/hooks/result/table-layout';
+import { getOrdinatePreset, type GridLayout, TABLE_PRESETS } from '@/hooks/result/table-layout';
 
 import { Text } from '../ui/text';
 
@@ -48,7 +48,7 @@ export function GridCells({ row, columns, layout, color }: GridCellsProps): Reac
         <Text
           key={id}
           testID={id}
-          preset={TABLE_PRESETS.ordinate}
+          preset={getOrdinatePreset(index)}
           color={color}
           style={[styles.numeric, { width: ordinatesPx[index] }]}
         >

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { type ColorName, SPACE } from '@/constants/theme';
 import type { MarkingRow, OrdinateColumn } from '@/hooks/bend/marking-table';
-import { TABLE_PRESETS } from '@/hooks/result/table-layout';
+import { getOrdinatePreset, TABLE_PRESETS } from '@/hooks/result/table-layout';
 
 import { ValueRow } from '../ui/value-row';
 
@@ -38,7 +38,7 @@ export function StackedCells({ row, columns, color }: StackedCellsProps): ReactN
           testID={id}
           label={title}
           value={row.ordinates[index]!}
-          valuePreset={TABLE_PRESETS.ordinate}
+          valuePreset={getOrdinatePreset(index)}
           color={color}
         />
       ))}

@@ -1,53 +1,69 @@
-import { type PropsWithChildren, type ReactNode, useDeferredValue } from 'react';
-import { View } from 'react-native';
+import { type ReactNode, use, useDeferredValue, useState } from 'react';
+import { type LayoutChangeEvent, View } from 'react-native';
 
-import { RADIUS } from '@/constants/theme';
-import type { MarkingTable } from '@/hooks/bend/marking-table';
-import type { TableLayout } from '@/hooks/result/table-layout';
+import { RADIUS, SPACE } from '@/constants/theme';
+import { MEASURING_NOTES } from '@/constants/wording';
+import { BodyScrollContext } from '@/hooks/result/body-scroll-context';
+import type { PieceView } from '@/hooks/result/use-piece-view';
 import { createThemedStyles, TextScaleContext } from '@/hooks/theme/use-theme';
 
+import { CARD_PADDING_PX } from '../ui/card';
+import { Text } from '../ui/text';
+
+import { MarkingNotes } from './marking-notes';
 import { TableRow } from './table-row';
 
 /** Fills a phone screen, and is the entire table at 12 divisions. */
 const INITIAL_ROW_COUNT = 13;
 
-interface TableBodyProps {
-  table: MarkingTable;
-  layout: TableLayout;
+interface TableBodyProps extends PieceView {
   selectedLine?: number;
   onSelectLine: (line: number) => void;
 }
 
-/** The selectable rows, followed by `children` as a footer. */
 export function TableBody({
+  pattern,
   table,
-  layout,
+  tableLayout,
   selectedLine,
   onSelectLine,
-  children,
-}: PropsWithChildren<TableBodyProps>): ReactNode {
+}: TableBodyProps): ReactNode {
   const styles = useStyles();
+  const scrollBodyTo = use(BodyScrollContext);
+  // After a rotation or a tab change, the table remounts and scrolls back to the selected row.
+  const [lineToRestore, setLineToRestore] = useState(selectedLine);
   // The remaining rows follow in a deferred render, so first paint is independent of the row count.
-  const deferredTable = useDeferredValue<MarkingTable | null>(table, null);
-  const rows = deferredTable === table ? table.rows : table.rows.slice(0, INITIAL_ROW_COUNT);
+  const rowCount = useDeferredValue(table.rows.length, INITIAL_ROW_COUNT);
+
+  function restoreScrollOffset({ nativeEvent }: LayoutChangeEvent): void {
+    // `onLayout` can fire before the native scroll view has its new content size.
+    requestAnimationFrame(() => scrollBodyTo?.(nativeEvent.layout.y));
+    setLineToRestore(undefined);
+  }
 
   return (
     <View style={styles.body}>
-      <TextScaleContext value={layout.textScale}>
+      <TextScaleContext value={tableLayout.textScale}>
         <View role="radiogroup" aria-label="Marking lines">
-          {rows.map((row) => (
+          {pattern.piece === 'middle' && (
+            <Text preset="detail" style={styles.instruction}>
+              {MEASURING_NOTES.middle}
+            </Text>
+          )}
+          {table.rows.slice(0, rowCount).map((row) => (
             <TableRow
               key={row.line}
               row={row}
               columns={table.columns}
-              layout={layout}
+              layout={tableLayout}
               isSelected={row.line === selectedLine}
               onSelect={onSelectLine}
+              onLayout={row.line === lineToRestore ? restoreScrollOffset : undefined}
             />
           ))}
         </View>
       </TextScaleContext>
-      {children}
+      <MarkingNotes {...pattern} />
     </View>
   );
 }
@@ -58,4 +74,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderBottomRightRadius: RADIUS.lg,
     backgroundColor: colors.surface,
   },
+  instruction: { paddingHorizontal: CARD_PADDING_PX, paddingTop: SPACE.sm },
 }));

@@ -1,4 +1,5 @@
 import { memo, type ReactNode } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
 
 import { type MarkingRow, type OrdinateColumn, rowSentence } from '@/hooks/bend/marking-table';
 import type { TableLayout } from '@/hooks/result/table-layout';
@@ -18,6 +19,7 @@ interface TableRowProps {
   layout: TableLayout;
   isSelected: boolean;
   onSelect: (line: number) => void;
+  onLayout?: (event: LayoutChangeEvent) => void;
 }
 
 export const TableRow = memo(function TableRow({
@@ -26,6 +28,7 @@ export const TableRow = memo(function TableRow({
   layout,
   isSelected,
   onSelect,
+  onLayout,
 }: TableRowProps): ReactNode {
   const styles = useStyles();
   const color = isSelected ? 'onHighlight' : undefined;
@@ -36,6 +39,7 @@ export const TableRow = memo(function TableRow({
       aria-checked={isSelected}
       aria-label={rowSentence(row, columns)}
       onPress={() => onSelect(row.line)}
+      onLayout={onLayout}
       style={[styles.row, isSelected && styles.selectedRow]}
     >
       {layout.kind === 'grid' ? (

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { type GestureResponderEvent, StyleSheet } from 'react-native';
 
 import { type ColorName, RADIUS, SPACE } from '@/constants/theme';
+import { recordButtonPress } from '@/hooks/gestures/tap-through';
 import { useColors } from '@/hooks/theme/use-theme';
 
 import { Text } from './text';
@@ -22,15 +23,26 @@ interface ButtonProps {
   testID?: string;
 }
 
-export function Button({ label, variant = 'secondary', ...props }: ButtonProps): ReactNode {
+export function Button({
+  label,
+  variant = 'secondary',
+  onPress,
+  ...props
+}: ButtonProps): ReactNode {
   const colors = useColors();
   const palette = VARIANTS[props.disabled ? 'disabled' : variant];
   const colorStyle = {
     backgroundColor: colors[palette.background],
     borderColor: colors[palette.border],
   };
+
+  function handlePress(event: GestureResponderEvent): void {
+    recordButtonPress(event);
+    onPress();
+  }
+
   return (
-    <Touchable style={[styles.button, colorStyle]} {...props}>
+    <Touchable onPress={handlePress} style={[styles.button, colorStyle]} {...props}>
       <Text preset="control" color={palette.label} style={styles.label}>
         {label}
       </Text>

@@ -13,6 +13,7 @@ interface DialogProps {
   message?: string;
   /** Called for the Android back button and the Escape key. */
   onDismiss: () => void;
+  buttonLayout?: 'row' | 'column';
 }
 
 /** A modal dialog whose children are its buttons. */
@@ -20,6 +21,7 @@ export function Dialog({
   title,
   message,
   onDismiss,
+  buttonLayout = 'row',
   children,
 }: PropsWithChildren<DialogProps>): ReactNode {
   const styles = useStyles();
@@ -37,7 +39,9 @@ export function Dialog({
             {title}
           </Text>
           {message && <Text color="secondaryText">{message}</Text>}
-          <View style={styles.buttons}>{children}</View>
+          <View style={[styles.buttons, buttonLayout === 'row' && styles.buttonRow]}>
+            {children}
+          </View>
         </ScrollView>
       </View>
     </Modal>
@@ -61,4 +65,5 @@ const useStyles = createThemedStyles((colors) => ({
   },
   content: { gap: SPACE.sm, padding: SPACE.lg },
   buttons: { gap: SPACE.sm, marginTop: SPACE.sm },
+  buttonRow: { flexDirection: 'row', flexWrap: 'wrap' },
 }));

@@ -8,6 +8,7 @@ import {
 } from 'react-native';
 
 import { PRESSED_OPACITY, TOUCH_TARGET_PX } from '@/constants/theme';
+import { clearButtonPress, isTapThrough } from '@/hooks/gestures/tap-through';
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
@@ -18,13 +19,23 @@ interface TouchableProps extends Omit<PressableProps, 'style'> {
 // as leaving the target and cancels the press (facebook/react-native#51763).
 const STICKY_RETENTION_OFFSET = { top: 100_000, bottom: 100_000, left: 20, right: 20 };
 
-/** A `Pressable` with the minimum touch target size and pressed-state feedback. */
-export function Touchable({ style, isInStickyHeader, ...props }: TouchableProps): ReactNode {
+/** A `Pressable` with the minimum touch target size, press feedback and tap-through protection. */
+export function Touchable({
+  style,
+  isInStickyHeader,
+  onPress,
+  ...props
+}: TouchableProps): ReactNode {
   return (
     <Pressable
       role="button"
       pressRetentionOffset={isInStickyHeader ? STICKY_RETENTION_OFFSET : undefined}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+      onPress={(event) => {
+        if (isTapThrough(event)) return;
+        clearButtonPress();
+        onPress?.(event);
+      }}
       {...props}
     />
   );

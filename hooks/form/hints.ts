@@ -6,18 +6,23 @@ import { readTypedNumber } from '../bend/typed-number';
 
 import type { BendForm, FormValues } from './use-bend-form';
 
-/** Used in the hint until the `pieces` field is valid. */
 const EXAMPLE_PIECE_COUNT = 4;
+
+function getPiecesHint(text: string, error?: string): string {
+  const isBlank = text === '';
+  if (error && !isBlank) return 'Count both ends and all the middles.';
+  const pieceCount = isBlank ? EXAMPLE_PIECE_COUNT : readTypedNumber(text).value;
+  return `${pieceCount} pieces = ${describePieces(pieceCount)}`;
+}
 
 export function getHints(
   { values, errors, result }: BendForm,
   decimals: Decimals,
 ): Partial<Record<keyof FormValues, string>> {
-  const pieceCount = errors.pieces ? EXAMPLE_PIECE_COUNT : readTypedNumber(values.pieces).value;
   return {
     diameterMm: DIAMETER_TYPES[values.diameterType].hint,
     bendRadiusMm: 'To the centreline of the pipe.',
-    pieces: `${pieceCount} pieces = ${describePieces(pieceCount)}`,
+    pieces: getPiecesHint(values.pieces, errors.pieces),
 
     divisions: result
       ? describeMarking(result, decimals)

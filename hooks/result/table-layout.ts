@@ -9,8 +9,12 @@ export const TABLE_PRESETS = {
   lineName: 'caption',
   angle: 'detail',
   along: 'body',
-  ordinate: 'figure',
 } as const satisfies Record<string, TextPreset>;
+
+/** Only the first ordinate column is bold, because it holds the value that is marked from the datum. */
+export function getOrdinatePreset(columnIndex: number): TextPreset {
+  return columnIndex === 0 ? 'figure' : 'secondaryFigure';
+}
 
 const COLUMN_GAP_PX = SPACE.sm;
 
@@ -46,7 +50,7 @@ function measureColumnsPx({ columns, rows }: MarkingTable): number[] {
     measureColumnPx('Angle', angles, TABLE_PRESETS.angle),
     measureColumnPx('Along', distances, TABLE_PRESETS.along),
     ...columns.map(({ title }, index) =>
-      measureColumnPx(title, getOrdinates(index), TABLE_PRESETS.ordinate),
+      measureColumnPx(title, getOrdinates(index), getOrdinatePreset(index)),
     ),
   ];
 }

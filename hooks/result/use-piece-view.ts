@@ -7,7 +7,7 @@ import { useTextScale } from '../theme/use-theme';
 
 import { getTableLayout, type TableLayout } from './table-layout';
 
-interface PieceView {
+export interface PieceView {
   pattern: Pattern;
   table: MarkingTable;
   tableLayout: TableLayout;

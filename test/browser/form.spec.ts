@@ -66,6 +66,11 @@ test.describe('a new bend', () => {
     await expect(page.getByText('7 pieces = 2 ends + 5 middles, 6 cuts')).toBeVisible();
   });
 
+  test('shows no example piece count beside an invalid one', async ({ page }) => {
+    await fillForm(page, bend(200, 300, 2, 180));
+    await expect(page.getByText('Count both ends and all the middles.')).toBeVisible();
+  });
+
   test('recommends a division count when the marking error exceeds 1 mm', async ({ page }) => {
     await fillForm(page, FLUE);
     await expect(page.getByText(/within 7.9 mm .* Use 36 divisions/)).toBeVisible();

@@ -44,13 +44,24 @@ test('selecting a row shows its value in the drawing', async ({ page }) => {
   await expect(page.getByTestId('pattern').getByText('93.8')).toBeVisible();
 });
 
-test('the selected row is kept when the phone is rotated', async ({ page }) => {
-  await openResult(page);
-  await page.getByTestId('line-8').click();
+test('the selected row stays in view when the phone is rotated', async ({ page }) => {
+  await openResult(page, FLUE_96);
+  await page.getByTestId('line-40').click();
   await page.setViewportSize({ width: 740, height: 360 });
 
-  await expect(page.getByTestId('line-0')).toBeInViewport();
-  await expect(page.getByTestId('line-8')).toBeChecked();
+  await expect(page.getByTestId('mitre-angle')).toBeInViewport();
+  await expect(page.getByTestId('line-40')).toBeInViewport();
+});
+
+test('each piece tab returns to its own selected row', async ({ page }) => {
+  await openResult(page, FLUE_96);
+  await page.getByTestId('line-40').click();
+  await page.getByTestId('tab-middle').click();
+  await page.getByTestId('line-2').click();
+  await page.getByTestId('tab-end').click();
+
+  await expect(page.getByTestId('line-40')).toBeChecked();
+  await expect(page.getByTestId('line-40')).toBeInViewport();
 });
 
 test('a row has a sentence as its accessible name', async ({ page }) => {

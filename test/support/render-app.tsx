@@ -8,6 +8,8 @@ import { createJobs, JOBS_KEY, serializeJobs } from '../fixtures/jobs';
 
 import { createFakeStorage } from './fake-storage';
 
+const PRESS_EVENT = { nativeEvent: {} };
+
 export function createStorageWithJob(name = 'Duct') {
   return createFakeStorage({ [JOBS_KEY]: serializeJobs(createJobs(name)) });
 }
@@ -24,11 +26,11 @@ export async function renderApp(services = {}, routeOverrides = {}) {
 }
 
 export async function pressTestId(testId) {
-  await fireEventAsync.press(await screen.findByTestId(testId));
+  await fireEventAsync.press(await screen.findByTestId(testId), PRESS_EVENT);
 }
 
 export async function pressButton(name) {
-  await fireEventAsync.press(await screen.findByRole('button', { name }));
+  await fireEventAsync.press(await screen.findByRole('button', { name }), PRESS_EVENT);
 }
 
 export async function calculateExample() {
