@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useCallback, useEffect, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { SPACE } from '@/constants/theme';
@@ -16,7 +16,7 @@ import { EmptyState } from '../ui/empty-state';
 import { columnStyles } from '../ui/scroll-column';
 
 import { JobRow } from './job-row';
-import { SwipeableJobRow } from './swipeable-job-row';
+import { SwipeableJobRow, type SwipeableRef } from './swipeable-job-row';
 
 const LOGO_SIZE_PX = 128;
 
@@ -41,6 +41,12 @@ export function JobList({ actions }: { actions: JobActions }): ReactNode {
   const jobs = useAppSelector(selectListedJobs);
   const readError = useAppSelector((state) => state.storageStatus.jobs.readError);
   const listRef = useRef<FlatList<BendJob>>(null);
+  const openRowRef = useRef<SwipeableRef>(null);
+
+  const closeOtherRow = useCallback((rowRef: SwipeableRef) => {
+    if (openRowRef.current !== rowRef) openRowRef.current?.current?.close();
+    openRowRef.current = rowRef;
+  }, []);
 
   // A saved or duplicated job becomes the first row, which may be outside the viewport.
   const newestJob = jobs[0];
@@ -61,7 +67,12 @@ export function JobList({ actions }: { actions: JobActions }): ReactNode {
       renderItem={({ item }) => (
         <View style={styles.row}>
           {library ? (
-            <SwipeableJobRow job={item} actions={actions} library={library} />
+            <SwipeableJobRow
+              job={item}
+              actions={actions}
+              library={library}
+              onOpen={closeOtherRow}
+            />
           ) : (
             <JobRow job={item} onOpenMenu={actions.openMenu} />
           )}

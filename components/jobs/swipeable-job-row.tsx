@@ -1,4 +1,4 @@
-import { memo, type ReactNode, useRef, useState } from 'react';
+import { memo, type ReactNode, type RefObject, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -14,20 +14,29 @@ import { JobRow } from './job-row';
 /** Fixed, because `Swipeable` measures the actions before the buttons are mounted. */
 const ACTIONS_WIDTH_PX = 228;
 
+export type SwipeableRef = RefObject<SwipeableMethods | null>;
+
 interface SwipeableJobRowProps {
   job: BendJob;
   actions: JobActions;
   library: GestureLibrary;
+  onOpen: (swipeableRef: SwipeableRef) => void;
 }
 
 export const SwipeableJobRow = memo(function SwipeableJobRow({
   job,
   actions,
   library,
+  onOpen,
 }: SwipeableJobRowProps): ReactNode {
   const swipeableRef = useRef<SwipeableMethods>(null);
   // The buttons are unmounted while closed, so a screen reader cannot focus them behind the row.
   const [isOpen, setIsOpen] = useState(false);
+
+  function handleOpen(): void {
+    setIsOpen(true);
+    onOpen(swipeableRef);
+  }
 
   function runAction(action: (job: BendJob) => void): void {
     swipeableRef.current?.close();
@@ -40,8 +49,8 @@ export const SwipeableJobRow = memo(function SwipeableJobRow({
       testID="swipeable-row"
       overshootRight={false}
       rightThreshold={ACTIONS_WIDTH_PX / 4}
-      onSwipeableOpenStartDrag={() => setIsOpen(true)}
-      onSwipeableWillOpen={() => setIsOpen(true)}
+      onSwipeableOpenStartDrag={handleOpen}
+      onSwipeableWillOpen={handleOpen}
       onSwipeableWillClose={() => setIsOpen(false)}
       renderRightActions={() => (
         <View style={styles.actions}>

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 
 import { NO_MIDDLE_PIECES } from '@/constants/wording';
 import type { Report, ResultTab } from '@/hooks/bend/report';
@@ -29,9 +29,12 @@ interface ResultViewProps {
 export function ResultView({ report, onTabChange, onZoom }: ResultViewProps): ReactNode {
   const { mode, columnWidthPx, patternHeight } = getResultLayout(useScreenSize(), useTextScale());
   const pieceView = usePieceView(report, getCardContentWidthPx(columnWidthPx));
-  const endSelection = useState<number>();
-  const middleSelection = useState<number>();
-  const [selectedLine, setSelectedLine] = report.tab === 'end' ? endSelection : middleSelection;
+  const [selectedLines, setSelectedLines] = useState<Partial<Record<ResultTab, number>>>({});
+  const selectedLine = selectedLines[report.tab];
+  const selectLine = useCallback(
+    (line: number) => setSelectedLines((lines) => ({ ...lines, [report.tab]: line })),
+    [report.tab],
+  );
 
   function renderBody(): ReactNode {
     if (report.tab === 'plate') return <PlateCards report={report} widthPx={columnWidthPx} />;
@@ -50,7 +53,7 @@ export function ResultView({ report, onTabChange, onZoom }: ResultViewProps): Re
         key={report.tab}
         {...pieceView}
         selectedLine={selectedLine}
-        onSelectLine={setSelectedLine}
+        onSelectLine={selectLine}
       />
     );
   }

@@ -6,12 +6,15 @@ import { bendFieldsSchema, checkCrossFieldRules, divisionsSchema } from '../bend
 /** Every later release must open every earlier version: see docs/architecture.md. */
 const FORMAT_VERSION = 1;
 
+// `.datetime()` would compile this regex again for every value.
+const timestampSchema = z.string().regex(z.datetimeRegex({}));
+
 const jobSchema = bendFieldsSchema
   .extend({
     id: z.string().min(1),
     name: z.string().min(1).refine(nameFits),
-    createdAt: z.string().datetime(),
-    updatedAt: z.string().datetime(),
+    createdAt: timestampSchema,
+    updatedAt: timestampSchema,
   })
   .superRefine(checkCrossFieldRules);
 

@@ -38,6 +38,13 @@ test('a swipe offers Duplicate', async ({ page }) => {
   await expect(page.getByTestId('job-row')).toHaveText([/^Flue copy/, /^Duct/, /^Flue/]);
 });
 
+test('swiping a row closes the previously swiped row', async ({ page }) => {
+  await openJobList(page, createJobs('Duct', 'Flue'));
+  await swipeJobRow(page, 0);
+  await swipeJobRow(page, 1);
+  await expect(getButton(page, 'Duplicate')).toHaveCount(1);
+});
+
 test('a mouse drag reveals the actions without opening the job', async ({ page }) => {
   await openJobList(page, createJobs('Duct'));
   await page.getByTestId('swipeable-row').hover({ position: { x: 280, y: 70 } });
