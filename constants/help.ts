@@ -13,6 +13,10 @@ export const TERMS: Definition[] = [
     text: 'How far each cut leans from a square cut. The pipe turns by twice this at each joint: the segment angle.',
   },
   {
+    term: 'Angle of turn, θ',
+    text: 'How far the whole bend turns, from one end face to the other.',
+  },
+  {
     term: 'Bend radius, R',
     text: 'To the centreline of the pipe. If your drawing gives the throat radius, add half the diameter.',
   },

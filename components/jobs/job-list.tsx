@@ -19,6 +19,8 @@ import { JobRow } from './job-row';
 import { SwipeableJobRow, type SwipeableRef } from './swipeable-job-row';
 
 const LOGO_SIZE_PX = 128;
+const ROWS_PER_SCREEN = 7;
+const MOUNTED_SCREEN_COUNT = 5;
 
 function EmptyList(): ReactNode {
   return (
@@ -58,8 +60,8 @@ export function JobList({ actions }: { actions: JobActions }): ReactNode {
     <FlatList
       ref={listRef}
       data={jobs}
-      initialNumToRender={7}
-      windowSize={5}
+      initialNumToRender={ROWS_PER_SCREEN}
+      windowSize={MOUNTED_SCREEN_COUNT}
       contentContainerStyle={[columnStyles.column, styles.content]}
       ListHeaderComponent={<StorageBanners slice="jobs" style={styles.row} />}
       // After a read error, an empty list does not mean that no jobs are stored.

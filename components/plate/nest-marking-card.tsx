@@ -6,6 +6,7 @@ import type { Figure } from '@/hooks/bend/plate-figures';
 import type { Report } from '@/hooks/bend/report';
 
 import { NumberedList } from '../ui/numbered-list';
+import { Text } from '../ui/text';
 
 import { FigureCard } from './figure-card';
 
@@ -21,6 +22,9 @@ export function NestMarkingCard({ report }: { report: Report }): ReactNode {
   );
   return (
     <FigureCard title="Mark the nest from these datums" figures={datums}>
+      <Text preset="strong" role="heading">
+        Steps
+      </Text>
       <NumberedList items={nestSteps(report.result)} />
     </FigureCard>
   );

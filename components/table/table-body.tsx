@@ -74,5 +74,10 @@ const useStyles = createThemedStyles((colors) => ({
     borderBottomRightRadius: RADIUS.lg,
     backgroundColor: colors.surface,
   },
-  instruction: { paddingHorizontal: CARD_PADDING_PX, paddingTop: SPACE.sm },
+  instruction: {
+    paddingHorizontal: CARD_PADDING_PX,
+    paddingVertical: SPACE.sm,
+    borderBottomWidth: 1,
+    borderColor: colors.divider,
+  },
 }));

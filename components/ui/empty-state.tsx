@@ -32,6 +32,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACE.md,
     paddingVertical: SPACE.xl,
+    paddingHorizontal: SPACE.sm,
   },
   text: { textAlign: 'center' },
 });

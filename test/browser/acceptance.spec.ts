@@ -144,6 +144,6 @@ test('acceptance 12: a saved job has identical results after a relaunch', async 
   expect(expectedRows).toHaveLength(13);
 
   await page.goto('/');
-  await page.getByTestId('job-row').click();
+  await page.getByTestId('swipeable-row').getByTestId('job-row').click();
   await expect(getTableRows(page)).toHaveText(expectedRows);
 });

@@ -1,3 +1,5 @@
+import appConfig from '@/app.json';
+
 import { EXAMPLE } from '../fixtures/bends';
 import { createJob, createJobs } from '../fixtures/jobs';
 import { expect, getButton, openJobList, test } from '../support/browser';
@@ -80,6 +82,12 @@ test('a list of 3000 jobs is virtualized', async ({ page }) => {
   await openJobList(page, MANY_JOBS);
   await page.getByText('Job 10', { exact: true }).waitFor();
   expect(await page.getByTestId('job-row').count()).toBeLessThan(50);
+});
+
+test('Settings shows the version from the app config', async ({ page }) => {
+  await openJobList(page);
+  await getButton(page, 'Settings').click();
+  await expect(page.getByText(`version ${appConfig.expo.version}`)).toBeVisible();
 });
 
 for (const [path, message] of [

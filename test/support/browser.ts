@@ -43,7 +43,11 @@ export async function seedStorage(page, entries) {
 export async function openJobList(page, jobs = []) {
   await seedStorage(page, { [JOBS_KEY]: serializeJobs(jobs) });
   await page.goto('/');
-  await page.getByTestId('new-bend').waitFor();
+  // Rows remount when the gesture library has loaded.
+  await page
+    .getByTestId(jobs.length > 0 ? 'swipeable-row' : 'new-bend')
+    .first()
+    .waitFor();
 }
 
 export async function openForm(page) {
