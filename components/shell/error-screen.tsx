@@ -4,7 +4,7 @@ import { type ReactNode, useEffect } from 'react';
 import { useServices } from '@/hooks/services/use-services';
 import { useAppSelector } from '@/hooks/store/use-store';
 
-import { MessageScreen } from './message-screen';
+import { MessageScreen, navigateHome } from './message-screen';
 
 /** Replaces a screen that threw during rendering. */
 export function ErrorScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
@@ -15,12 +15,17 @@ export function ErrorScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
     if (isReportingEnabled) crashReporter?.report(error);
   }, [crashReporter, error, isReportingEnabled]);
 
+  function handleExit(): void {
+    // With no back target, the failed screen is the jobs list itself.
+    if (router.canGoBack()) navigateHome();
+    else retry();
+  }
+
   return (
     <MessageScreen
       heading="Something went wrong"
       message="This screen could not be shown. Your saved bends are not affected."
-      // With no back target, the failed screen is the jobs list itself.
-      onExit={router.canGoBack() ? undefined : retry}
+      onExit={handleExit}
     />
   );
 }

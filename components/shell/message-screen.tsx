@@ -12,7 +12,7 @@ interface MessageScreenProps {
   onExit?: () => void;
 }
 
-function navigateHome(): void {
+export function navigateHome(): void {
   router.dismissTo('/');
 }
 

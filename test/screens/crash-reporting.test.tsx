@@ -1,5 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
+import { JobsScreen } from '@/components/jobs/jobs-screen';
+
 import { pressButton, pressTestId, renderApp } from '../support/render-app';
 
 const RENDER_ERROR = new Error('Render failed');
@@ -21,6 +23,16 @@ async function renderWithThrowingRoute() {
 test('a render error offers a way back to the jobs list', async () => {
   await renderWithThrowingRoute();
   await pressTestId('new-bend');
+  await pressButton('Back to your bends');
+
+  expect(await screen.findByTestId('new-bend')).toBeVisible();
+});
+
+test('a render error in the jobs list can be retried', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  const renderList = jest.fn(ThrowingScreen);
+  await renderApp({}, { index: () => renderList() });
+  renderList.mockReturnValue(<JobsScreen />);
   await pressButton('Back to your bends');
 
   expect(await screen.findByTestId('new-bend')).toBeVisible();

@@ -22,7 +22,7 @@ export async function renderApp(services = {}, routeOverrides = {}) {
       services={{ ...deviceServices, storage: createFakeStorage(), ...services }}
     />,
   );
-  await screen.findByTestId('new-bend');
+  await screen.findByText('Mitreline');
 }
 
 export async function pressTestId(testId) {
