@@ -5,8 +5,7 @@ import { getLaunchOptions } from './dev/chromium';
 export default defineConfig({
   testDir: 'test',
   testMatch: '*.spec.ts',
-  outputDir: 'test-results/playwright',
-  reporter: [['dot'], ['json', { outputFile: 'test-results/playwright.json' }]],
+  reporter: [['dot'], ['json', { outputFile: 'playwright-report.json' }]],
   fullyParallel: true,
   forbidOnly: true,
   workers: '100%',

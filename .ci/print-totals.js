@@ -2,7 +2,7 @@
 const { existsSync, readFileSync } = require('node:fs');
 
 function readReport(runner) {
-  const path = `test-results/${runner}.json`;
+  const path = `${runner}-report.json`;
   return existsSync(path) ? JSON.parse(readFileSync(path, 'utf8')) : undefined;
 }
 
