@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 
-import { SPACE } from '@/constants/theme';
+import { COLORS, SPACE } from '@/constants/theme';
 import { useServices } from '@/hooks/services/use-services';
 import { updateSettings } from '@/hooks/store/settings';
 import { useAppSelector } from '@/hooks/store/use-store';
@@ -41,6 +41,7 @@ export function CrashReportingCard(): ReactNode {
             disabled={!hasReporter}
             value={isEnabled}
             onValueChange={toggleReporting}
+            thumbColor={COLORS.light.background}
             trackColor={{ false: colors.outline, true: colors.accent }}
           />
         </View>
