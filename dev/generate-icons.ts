@@ -3,7 +3,7 @@ import { chromium } from '@playwright/test';
 
 import { COLORS } from '@/constants/theme';
 import { calculateBend } from '@/hooks/bend/calculate';
-import type { PathRole } from '@/hooks/drawing/drawing';
+import { getSegments, type PathRole } from '@/hooks/drawing/drawing';
 import { drawElevation } from '@/hooks/drawing/elevation';
 import { LOGO_BEND } from '@/hooks/drawing/logo';
 import { createProjection, formatSvgPath } from '@/hooks/drawing/projection';
@@ -25,13 +25,12 @@ const ICONS: IconSpec[] = [
 ];
 
 function createSvg({ logoPercent, background }: IconSpec): string {
-  const { bounds, paths } = drawElevation(calculateBend(LOGO_BEND), 'end');
+  const drawing = drawElevation(calculateBend(LOGO_BEND), 'end');
   const margin = (100 - logoPercent) / 2;
   const frame = { leftPx: margin, topPx: margin, widthPx: logoPercent, heightPx: logoPercent };
 
   function formatLayer(role: PathRole): string {
-    const segments = paths.flatMap((path) => (path.role === role ? path.segments : []));
-    return formatSvgPath(segments, createProjection(bounds, frame));
+    return formatSvgPath(getSegments(drawing, role), createProjection(drawing.bounds, frame));
   }
 
   // The joints are transparent gaps, so they are also visible in Android's monochrome icon.

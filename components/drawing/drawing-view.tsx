@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import type { ColorName } from '@/constants/theme';
-import type { Drawing, PathRole } from '@/hooks/drawing/drawing';
+import { type Drawing, getSegments, type PathRole } from '@/hooks/drawing/drawing';
 import { formatDimensionPath, positionLabels } from '@/hooks/drawing/labels';
 import { createProjection, type DrawingLayout, formatSvgPath } from '@/hooks/drawing/projection';
 import { useColors, useTextScale } from '@/hooks/theme/use-theme';
@@ -53,9 +53,7 @@ export const DrawingView = memo(function DrawingView({
     <View accessible role="img" aria-label={accessibilityLabel} testID={testID} style={size}>
       <Svg {...size}>
         {LAYERS.map(({ role, fill, stroke, ...strokeStyle }) => {
-          const segments = drawing.paths.flatMap((path) =>
-            path.role === role ? path.segments : [],
-          );
+          const segments = getSegments(drawing, role);
           if (segments.length === 0) return null;
           return (
             <Path

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import type { BendResult, Piece } from '@/hooks/bend/calculate';
 import { drawElevation } from '@/hooks/drawing/elevation';
@@ -12,7 +12,11 @@ interface ElevationViewProps {
   selectedPiece?: Piece;
 }
 
-export function ElevationView({ result, sizePx, selectedPiece }: ElevationViewProps): ReactNode {
+export const ElevationView = memo(function ElevationView({
+  result,
+  sizePx,
+  selectedPiece,
+}: ElevationViewProps): ReactNode {
   const drawing = drawElevation(result, selectedPiece);
   return (
     <DrawingView
@@ -21,4 +25,4 @@ export function ElevationView({ result, sizePx, selectedPiece }: ElevationViewPr
       accessibilityLabel={`Side view of a bend in ${result.bend.pieces} pieces, to scale`}
     />
   );
-}
+});

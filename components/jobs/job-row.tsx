@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 import { router } from 'expo-router';
-import { memo, type ReactNode } from 'react';
+import { memo, type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { RADIUS, SPACE } from '@/constants/theme';
@@ -26,6 +26,7 @@ interface JobRowProps {
 
 export const JobRow = memo(function JobRow({ job, onOpenMenu, disabled }: JobRowProps): ReactNode {
   const styles = useStyles();
+  const result = useMemo(() => calculateBend(job), [job]);
   return (
     <View style={styles.row}>
       <Touchable
@@ -35,7 +36,7 @@ export const JobRow = memo(function JobRow({ job, onOpenMenu, disabled }: JobRow
         style={styles.link}
       >
         <View aria-hidden>
-          <ElevationView result={calculateBend(job)} sizePx={THUMBNAIL_SIZE_PX} />
+          <ElevationView result={result} sizePx={THUMBNAIL_SIZE_PX} />
         </View>
         <View style={styles.details}>
           <Text preset="strong" style={styles.besideMenu}>

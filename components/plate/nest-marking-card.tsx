@@ -17,7 +17,7 @@ export function NestMarkingCard({ report }: { report: Report }): ReactNode {
       label: `Piece ${piece}`,
       values: [fromStart],
       unit: 'mm',
-      note: cutCount === '0' ? name : `${name}, after ${formatCount(Number(cutCount), 'cut')}`,
+      note: cutCount === 0 ? name : `${name}, after ${formatCount(cutCount, 'cut')}`,
     }),
   );
   return (

@@ -6,11 +6,10 @@ import type { Report } from '@/hooks/bend/report';
 import { GUTTER_PX } from '@/hooks/result/result-layout';
 
 import { AllowanceBanner } from '../result/allowance-banner';
-import { getCardContentWidthPx } from '../ui/card';
 
 import { FigureCard } from './figure-card';
+import { NestCard } from './nest-card';
 import { NestMarkingCard } from './nest-marking-card';
-import { NestView } from './nest-view';
 
 export function PlateCards({ report, widthPx }: { report: Report; widthPx: number }): ReactNode {
   const { sizes, nest, checks } = plateFigures(report.result, report.decimals);
@@ -19,9 +18,7 @@ export function PlateCards({ report, widthPx }: { report: Report; widthPx: numbe
       <FigureCard {...sizes}>
         <AllowanceBanner />
       </FigureCard>
-      <FigureCard {...nest}>
-        <NestView report={report} widthPx={getCardContentWidthPx(widthPx)} />
-      </FigureCard>
+      <NestCard {...nest} report={report} widthPx={widthPx} />
       <NestMarkingCard report={report} />
       <FigureCard {...checks} />
     </View>

@@ -6,6 +6,7 @@ import { NOT_TO_SCALE, TAB_TITLES } from '@/constants/wording';
 import { formatMm } from '@/hooks/bend/format';
 import { fitToWidth, type HeightRange } from '@/hooks/drawing/fit';
 import { drawPattern, highlightLine, type Pattern } from '@/hooks/drawing/pattern';
+import { useOnscreenTestId } from '@/hooks/share/offscreen-context';
 import { createThemedStyles, useTextScale } from '@/hooks/theme/use-theme';
 
 import { DrawingView } from '../drawing/drawing-view';
@@ -20,7 +21,6 @@ interface PatternCardProps {
   heightRange: HeightRange;
   selectedLine?: number;
   onZoom?: () => void;
-  testID?: string;
 }
 
 export function PatternCard({
@@ -29,10 +29,10 @@ export function PatternCard({
   heightRange,
   selectedLine,
   onZoom,
-  testID,
 }: PatternCardProps): ReactNode {
   const styles = useStyles();
   const textScale = useTextScale();
+  const testID = useOnscreenTestId('pattern');
   const { result, piece, decimals } = pattern;
   const drawing = useMemo(() => drawPattern(pattern), [pattern]);
   // Fitted without the highlight, so selecting a line never moves the drawing.

@@ -48,11 +48,7 @@ export function ResultScreen({ job }: { job: BendJob }): ReactNode {
   return (
     <Screen title={job.name} actions={actions}>
       <UnsavedBanner jobId={job.id} />
-      <ResultView
-        report={report}
-        onTabChange={setTab}
-        onZoom={() => router.navigate(`/job/${job.id}/zoom?piece=${tab}`)}
-      />
+      <ResultView jobId={job.id} report={report} onTabChange={setTab} />
       {message && (
         <View style={styles.toast}>
           <Toast message={message} />

@@ -1,4 +1,5 @@
-import { type ReactNode, useCallback, useState } from 'react';
+import { router } from 'expo-router';
+import { memo, type ReactNode, useCallback, useState } from 'react';
 
 import { NO_MIDDLE_PIECES } from '@/constants/wording';
 import type { Report, ResultTab } from '@/hooks/bend/report';
@@ -21,12 +22,16 @@ import { SummaryCard } from './summary-card';
 import { TwoColumnLayout } from './two-column-layout';
 
 interface ResultViewProps {
+  jobId: string;
   report: Report;
   onTabChange: (tab: ResultTab) => void;
-  onZoom: () => void;
 }
 
-export function ResultView({ report, onTabChange, onZoom }: ResultViewProps): ReactNode {
+export const ResultView = memo(function ResultView({
+  jobId,
+  report,
+  onTabChange,
+}: ResultViewProps): ReactNode {
   const { mode, columnWidthPx, patternHeight } = getResultLayout(useScreenSize(), useTextScale());
   const pieceView = usePieceView(report, getCardContentWidthPx(columnWidthPx));
   const [selectedLines, setSelectedLines] = useState<Partial<Record<ResultTab, number>>>({});
@@ -68,8 +73,7 @@ export function ResultView({ report, onTabChange, onZoom }: ResultViewProps): Re
         widthPx={columnWidthPx}
         heightRange={patternHeight}
         selectedLine={selectedLine}
-        onZoom={onZoom}
-        testID="pattern"
+        onZoom={() => router.navigate(`/job/${jobId}/zoom?piece=${report.tab}`)}
       />
     ),
     tableHeader: pieceView && (
@@ -80,4 +84,4 @@ export function ResultView({ report, onTabChange, onZoom }: ResultViewProps): Re
 
   if (mode === 'twoColumn') return <TwoColumnLayout {...slots} />;
   return <SingleColumnLayout {...slots} isDrawingSticky={mode === 'tall'} />;
-}
+});

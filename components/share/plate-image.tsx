@@ -4,9 +4,8 @@ import { plateFigures } from '@/hooks/bend/plate-figures';
 import type { Report } from '@/hooks/bend/report';
 
 import { FigureCard } from '../plate/figure-card';
+import { NestCard } from '../plate/nest-card';
 import { NestMarkingCard } from '../plate/nest-marking-card';
-import { NestView } from '../plate/nest-view';
-import { getCardContentWidthPx } from '../ui/card';
 
 import { IMAGE_COLUMN_PX, ImageColumn, ImageRow } from './image-columns';
 import { ImageSummary } from './image-summary';
@@ -20,9 +19,7 @@ export function PlateImage({ report }: { report: Report }): ReactNode {
         <FigureCard {...sizes} />
       </ImageColumn>
       <ImageColumn>
-        <FigureCard {...nest}>
-          <NestView report={report} widthPx={getCardContentWidthPx(IMAGE_COLUMN_PX)} />
-        </FigureCard>
+        <NestCard {...nest} report={report} widthPx={IMAGE_COLUMN_PX} />
         <FigureCard {...checks} />
       </ImageColumn>
       <ImageColumn>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type ColorName, SPACE } from '@/constants/theme';
-import type { MarkingRow, OrdinateColumn } from '@/hooks/bend/marking-table';
+import { formatLineLabel, type MarkingRow, type OrdinateColumn } from '@/hooks/bend/marking-table';
 import { getOrdinatePreset, TABLE_PRESETS } from '@/hooks/result/table-layout';
 
 import { ValueRow } from '../ui/value-row';
@@ -15,11 +15,10 @@ interface StackedCellsProps {
 
 /** A row's values, one labelled value per line, for widths that cannot fit a grid. */
 export function StackedCells({ row, columns, color }: StackedCellsProps): ReactNode {
-  const lineLabel = row.name ? `Line ${row.line}, ${row.name}` : `Line ${row.line}`;
   return (
     <View style={styles.cells}>
       <ValueRow
-        label={lineLabel}
+        label={formatLineLabel(row)}
         labelPreset={TABLE_PRESETS.line}
         value={`${row.angle}°`}
         valuePreset={TABLE_PRESETS.angle}

@@ -1,9 +1,9 @@
-import { type ReactNode, use } from 'react';
+import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import type { ColorName, TextPreset } from '@/constants/theme';
 import { getFontStyle } from '@/hooks/drawing/text-metrics';
-import { OffscreenContext } from '@/hooks/share/offscreen-context';
+import { useOnscreenTestId } from '@/hooks/share/offscreen-context';
 import { useColors, useTextScale } from '@/hooks/theme/use-theme';
 
 interface TextProps extends NativeTextProps {
@@ -20,10 +20,10 @@ export function Text({
 }: TextProps): ReactNode {
   const colors = useColors();
   const fontStyle = getFontStyle(preset, useTextScale());
-  const isOffscreen = use(OffscreenContext);
+  const onscreenTestId = useOnscreenTestId(testID);
   return (
     <NativeText
-      testID={isOffscreen ? undefined : testID}
+      testID={onscreenTestId}
       // `fontStyle` already includes the system font scale.
       allowFontScaling={false}
       style={[fontStyle, { color: colors[color] }, style]}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { SPACE } from '@/constants/theme';
 import { NOT_TO_SCALE, TAB_TITLES } from '@/constants/wording';
 import { calculateBend, type Piece } from '@/hooks/bend/calculate';
+import { pieceOn } from '@/hooks/bend/report';
 import { drawPatternWithOrdinates } from '@/hooks/drawing/pattern';
 import type { SizePx } from '@/hooks/drawing/projection';
 import { INITIAL_ZOOM } from '@/hooks/drawing/zoom';
@@ -19,14 +20,22 @@ import { ZoomControls } from './zoom-controls';
 
 const CAPTIONS = { end: 'Ordinates in mm', middle: 'In mm, each side of the centreline' };
 
-export function ZoomScreen({ job, piece }: { job: BendJob; piece: Piece }): ReactNode {
+interface ZoomScreenProps {
+  job: BendJob;
+  /** The end piece is shown instead if the job has no such piece. */
+  requestedPiece: Piece;
+}
+
+export function ZoomScreen({ job, requestedPiece }: ZoomScreenProps): ReactNode {
   const styles = useStyles();
   const decimals = useDecimals();
   const [zoom, setZoom] = useState(INITIAL_ZOOM);
   const [canvas, setCanvas] = useState<SizePx>();
+  const result = useMemo(() => calculateBend(job), [job]);
+  const piece = pieceOn(requestedPiece, result) ?? 'end';
   const drawing = useMemo(
-    () => drawPatternWithOrdinates({ result: calculateBend(job), piece, decimals }),
-    [job, piece, decimals],
+    () => drawPatternWithOrdinates({ result, piece, decimals }),
+    [result, piece, decimals],
   );
 
   return (

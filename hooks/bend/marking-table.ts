@@ -49,11 +49,14 @@ export function markingTable(result: BendResult, piece: Piece, decimals: Decimal
   return { columns: COLUMNS[piece], rows };
 }
 
+export function formatLineLabel({ line, name }: MarkingRow): string {
+  return name ? `Line ${line}, ${name}` : `Line ${line}`;
+}
+
 /** A row as a screen reader says it. */
 export function rowSentence(row: MarkingRow, columns: OrdinateColumn[]): string {
-  const line = row.name ? `Line ${row.line}, ${row.name}` : `Line ${row.line}`;
   const ordinates = columns.map(
     ({ title }, index) => `${title.toLowerCase()} ${row.ordinates[index]} millimetres`,
   );
-  return `${line}, at ${row.angle} degrees and ${row.along} millimetres along: ${ordinates.join(', ')}.`;
+  return `${formatLineLabel(row)}, at ${row.angle} degrees and ${row.along} millimetres along: ${ordinates.join(', ')}.`;
 }

@@ -12,13 +12,13 @@ const DATUM_NAMES: Record<NestDatum['kind'], string> = {
 
 export const DATUM_HEADS = ['Piece', 'Datum', 'Cuts before', 'From start mm'] as const;
 
-export type DatumRow = [piece: string, name: string, cutsBefore: string, fromStart: string];
+export type DatumRow = [piece: number, name: string, cutsBefore: number, fromStart: string];
 
 export function datumRows(result: BendResult, decimals: Decimals): DatumRow[] {
   return nestBend(result).datums.map(({ piece, kind, cutsBefore, fromStartMm }) => [
-    String(piece),
+    piece,
     DATUM_NAMES[kind],
-    String(cutsBefore),
+    cutsBefore,
     formatFixed(fromStartMm, decimals),
   ]);
 }

@@ -62,6 +62,16 @@ export function joinSubpaths(...subpaths: PathSegment[][]): PathSegment[] {
   });
 }
 
+export function getSegments({ paths }: Drawing, role: PathRole): PathSegment[] {
+  return paths.flatMap((path) => (path.role === role ? path.segments : []));
+}
+
+/** The point at `radiusMm` from `center`, with `angleRad` clockwise from the negative x axis. */
+export function getPolarPoint(center: PointMm, radiusMm: number, angleRad: number): PointMm {
+  const [xMm, yMm] = center;
+  return [xMm - radiusMm * Math.cos(angleRad), yMm + radiusMm * Math.sin(angleRad)];
+}
+
 export function getBounds(points: PointMm[]): BoundsMm {
   const xValues = points.map(([xMm]) => xMm);
   const yValues = points.map(([, yMm]) => yMm);

@@ -1,11 +1,20 @@
 import { type BendResult, type Piece, toRadians } from '../bend/calculate';
 
-import { createPolyline, type Drawing, getBounds, type Path, type PointMm } from './drawing';
+import {
+  createPolyline,
+  type Drawing,
+  getBounds,
+  getPolarPoint,
+  type Path,
+  type PointMm,
+} from './drawing';
+
+export const BEND_CENTER: PointMm = [0, 0];
 
 /** An end face or a joint, in side view. */
 export type Section = Record<'throat' | 'axis' | 'back', PointMm>;
 
-/** Ordered from the first end face to the last, clockwise about the bend centre at the origin. */
+/** Ordered from the first end face to the last, clockwise about `BEND_CENTER`. */
 export function getSections({ bend, joints, mitreAngleDeg }: BendResult): Section[] {
   const mitreRad = toRadians(mitreAngleDeg);
   const pipeRadiusMm = bend.diameterMm / 2;
@@ -13,7 +22,7 @@ export function getSections({ bend, joints, mitreAngleDeg }: BendResult): Sectio
   function createSection(angleRad: number, radialScale: number): Section {
     const getPoint = (offsetMm: number): PointMm => {
       const radiusMm = (bend.bendRadiusMm + offsetMm) * radialScale;
-      return [-radiusMm * Math.cos(angleRad), radiusMm * Math.sin(angleRad)];
+      return getPolarPoint(BEND_CENTER, radiusMm, angleRad);
     };
     return { throat: getPoint(-pipeRadiusMm), axis: getPoint(0), back: getPoint(pipeRadiusMm) };
   }

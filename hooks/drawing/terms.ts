@@ -4,15 +4,15 @@ import type { Bend } from '../bend/schema';
 import {
   createPolyline,
   type Drawing,
+  getPolarPoint,
   type Label,
   type Path,
   type PointMm,
   PRIORITY,
   type Side,
 } from './drawing';
-import { drawElevation, getSections, type Section } from './elevation';
+import { BEND_CENTER, drawElevation, getSections, type Section } from './elevation';
 
-const BEND_CENTER: PointMm = [0, 0];
 const ARC_SEGMENT_COUNT = 12;
 
 const ILLUSTRATED_BEND: Bend = {
@@ -29,10 +29,10 @@ function getMidpoint([fromX, fromY]: PointMm, [toX, toY]: PointMm): PointMm {
 }
 
 /** An arc that marks an angle at `vertex`, clockwise from the negative x axis. */
-function createAngleArc([xMm, yMm]: PointMm, radiusMm: number, angleDeg: number): Path {
+function createAngleArc(vertex: PointMm, radiusMm: number, angleDeg: number): Path {
   const points = Array.from({ length: ARC_SEGMENT_COUNT + 1 }, (_, index): PointMm => {
     const angleRad = toRadians((angleDeg * index) / ARC_SEGMENT_COUNT);
-    return [xMm - radiusMm * Math.cos(angleRad), yMm + radiusMm * Math.sin(angleRad)];
+    return getPolarPoint(vertex, radiusMm, angleRad);
   });
   return { role: 'highlight', segments: createPolyline(...points) };
 }

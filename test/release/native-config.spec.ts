@@ -10,16 +10,24 @@ function introspectNativeConfig() {
   return { manifest: android.manifest.manifest, infoPlist: ios.infoPlist };
 }
 
+// One worker runs this file, so `beforeAll` starts the Expo CLI only once.
+test.describe.configure({ mode: 'default' });
+
+let nativeConfig;
+test.beforeAll(() => {
+  nativeConfig = introspectNativeConfig();
+});
+
 test('the Android manifest requests no permission', () => {
-  const permissions = introspectNativeConfig().manifest['uses-permission'];
+  const permissions = nativeConfig.manifest['uses-permission'];
   expect(permissions.filter(({ $ }) => $['tools:node'] !== 'remove')).toEqual([]);
 });
 
 test('Android backups include the saved jobs', () => {
-  const [application] = introspectNativeConfig().manifest.application;
+  const [application] = nativeConfig.manifest.application;
   expect(application.$['android:allowBackup']).toBe('true');
 });
 
 test('iOS backups include the saved jobs', () => {
-  expect(introspectNativeConfig().infoPlist.RCTAsyncStorageExcludeFromBackup).toBe(false);
+  expect(nativeConfig.infoPlist.RCTAsyncStorageExcludeFromBackup).toBe(false);
 });

@@ -10,8 +10,8 @@ import { createFakeStorage } from './fake-storage';
 
 const PRESS_EVENT = { nativeEvent: {} };
 
-export function createStorageWithJob(name = 'Duct') {
-  return createFakeStorage({ [JOBS_KEY]: serializeJobs(createJobs(name)) });
+export function createStorageWithJob() {
+  return createFakeStorage({ [JOBS_KEY]: serializeJobs(createJobs('Duct')) });
 }
 
 /** Mounts the whole app at the jobs list. `services` and `routeOverrides` replace the real ones. */

@@ -10,6 +10,5 @@ export default function ZoomRoute(): ReactNode {
   const params = useLocalSearchParams<{ piece?: string }>();
   if (!job) return <MissingJobScreen />;
 
-  const piece = params.piece === 'middle' && job.pieces > 2 ? 'middle' : 'end';
-  return <ZoomScreen job={job} piece={piece} />;
+  return <ZoomScreen job={job} requestedPiece={params.piece === 'middle' ? 'middle' : 'end'} />;
 }
